@@ -1,0 +1,42 @@
+import type { Point } from '@hereabouts/contract';
+import type { FastifyBaseLogger } from 'fastify';
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Tables } from './tables';
+
+export type Database = Kysely<Tables>;
+
+const POOL_SIZE = 16;
+const CONNECT_TIMEOUT_MS = 10_000;
+const POINT_TYPE_ID = 600;
+
+function parsePoint(text: string): Point {
+  const [longitude, latitude] = text.slice(1, -1).split(',');
+  return { latitude: Number(latitude), longitude: Number(longitude) };
+}
+
+const types = new pg.TypeOverrides();
+types.setTypeParser(POINT_TYPE_ID, parsePoint);
+types.setTypeParser(pg.types.builtins.INT8, Number);
+// A birth date is a calendar date. As a Date it would shift with the server's time zone.
+types.setTypeParser(pg.types.builtins.DATE, String);
+
+export function openDatabase(url: string, log: FastifyBaseLogger): { db: Database; pool: pg.Pool } {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    types,
+  });
+
+  // Without listeners, a dropped connection would end the process.
+  const logLoss = (err: Error): void => log.warn({ err }, 'A database connection was lost');
+  pool.on('error', logLoss);
+  pool.on('connect', (client) => client.on('error', logLoss));
+
+  const db = new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+  return { db, pool };
+}

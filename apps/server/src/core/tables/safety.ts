@@ -1,0 +1,3 @@
+export interface SafetyTables {
+  blocks: { blockerId: string; blockedId: string; createdAt: Date };
+}

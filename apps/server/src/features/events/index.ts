@@ -1,0 +1,20 @@
+import { api } from '@hereabouts/contract';
+import type { Feature } from '../../core/feature';
+import { route } from '../../core/route';
+import { socketEvent } from '../../core/sockets';
+import { watchEvents } from './announce';
+import { createEvent } from './create-event';
+import { readEvent } from './event-view';
+
+export const events: Feature = {
+  routes: [
+    route(api.createEvent, (ctx, { viewer, body }) => createEvent(ctx, viewer, body)),
+    route(api.getEvent, (ctx, { viewer, params }) => readEvent(ctx, viewer, params.id)),
+  ],
+  socketEvents: [
+    socketEvent('event:watch', async (_, { socket, payload }) => {
+      await watchEvents(socket, payload.eventIds);
+      return {};
+    }),
+  ],
+};

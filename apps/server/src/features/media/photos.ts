@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+import type { PhotoPurpose, UploadedPhoto } from '@hereabouts/contract';
+import { subDays } from 'date-fns';
+import { type Context, inTransaction } from '../../core/context';
+import { enqueue, type Job } from '../../core/jobs';
+import { Refusal } from '../../core/refusal';
+import { isAnyOf } from '../../core/sql';
+import type { Tables } from '../../core/tables';
+import { encodePhoto } from './encode';
+import { removePhotoFiles, writePhotoFiles } from './photo-files';
+
+const URL_PREFIX = '/media/';
+const UNATTACHED_DAYS = 1;
+
+export function photoUrlOf(photoId: string): string {
+  return URL_PREFIX + photoId;
+}
+
+export function photoIdOf(url: string): string {
+  return url.slice(URL_PREFIX.length);
+}
+
+export async function storePhoto(
+  ctx: Context,
+  upload: Buffer,
+  origin: Pick<Tables['photos'], 'accountId' | 'purpose'>,
+): Promise<UploadedPhoto> {
+  const id = randomUUID();
+  const { files, width, height } = await encodePhoto(upload);
+  // The row comes first: if the server dies between the two, the clean-up job finds the files by it.
+  await ctx.db
+    .insertInto('photos')
+    .values({ id, ...origin, width, height, createdAt: ctx.now() })
+    .execute();
+  await writePhotoFiles(ctx, id, files);
+  return { url: photoUrlOf(id), width, height };
+}
+
+interface Attachment {
+  accountId: string;
+  purpose: PhotoPurpose;
+  to: string;
+}
+
+/** A photo is attached by its uploader, for the purpose it was uploaded for, to one thing only. */
+export async function attachPhotos(
+  tx: Context,
+  urls: string[],
+  attachment: Attachment,
+): Promise<void> {
+  if (urls.length === 0) return;
+  const { numUpdatedRows } = await tx.db
+    .updateTable('photos')
+    .set({ attachedTo: attachment.to })
+    .where(isAnyOf('id', urls.map(photoIdOf)))
+    .where('accountId', '=', attachment.accountId)
+    .where('purpose', '=', attachment.purpose)
+    .where((eb) => eb('attachedTo', 'is', null).or('attachedTo', '=', attachment.to))
+    .executeTakeFirst();
+  if (Number(numUpdatedRows) !== urls.length) throw new Refusal('photo_not_attachable');
+}
+
+/** The photos stop being served at the commit, and their files go right after. */
+export async function deletePhotos(ctx: Context, urls: string[]): Promise<void> {
+  if (urls.length === 0) return;
+  await inTransaction(ctx, async (tx) => {
+    const deleted = await tx.db
+      .deleteFrom('photos')
+      .where(isAnyOf('id', urls.map(photoIdOf)))
+      .returning('id')
+      .execute();
+    await enqueue(tx, removePhotoFiles, deleted);
+  });
+}
+
+export const forgetUnattachedPhotos: Job<void> = {
+  name: 'forget-unattached-photos',
+  schedule: '30 * * * *',
+  run: (ctx) =>
+    inTransaction(ctx, async (tx) => {
+      const deleted = await tx.db
+        .deleteFrom('photos')
+        .where('attachedTo', 'is', null)
+        .where('createdAt', '<', subDays(tx.now(), UNATTACHED_DAYS))
+        .returning('id')
+        .execute();
+      await enqueue(tx, removePhotoFiles, deleted);
+    }),
+};

@@ -1,0 +1,36 @@
+import type { Me, ProfileChanges } from '@hereabouts/contract';
+import { type Context, inTransaction } from '../../core/context';
+import { emitToMembers } from '../../core/live';
+import type { Viewer } from '../../core/sessions';
+import { attachPhotos, deletePhotos } from '../media/photos';
+import { requireCity } from '../places/cities';
+import { readMe } from './me';
+
+export function updateProfile(ctx: Context, viewer: Viewer, changes: ProfileChanges): Promise<Me> {
+  const { id, accountId } = viewer;
+
+  return inTransaction(ctx, async (tx) => {
+    const before = await tx.db
+      .selectFrom('users')
+      .select(['photoUrls', 'city'])
+      .where('id', '=', id)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow();
+    const { cityId, photoUrls = before.photoUrls, ...fields } = changes;
+    const city = cityId ? requireCity(cityId) : before.city;
+
+    await attachPhotos(tx, photoUrls, { accountId, purpose: 'profile', to: id });
+    await deletePhotos(
+      tx,
+      before.photoUrls.filter((url) => !photoUrls.includes(url)),
+    );
+    await tx.db
+      .updateTable('users')
+      .set({ ...fields, photoUrls, city })
+      .where('id', '=', id)
+      .execute();
+
+    emitToMembers(tx, [id], 'me:update', {});
+    return readMe(tx, accountId);
+  });
+}
