@@ -2,7 +2,12 @@ import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import { PHOTO_LIMITS } from '@hereabouts/contract';
-import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
+import Fastify, {
+  type FastifyInstance,
+  type FastifyReply,
+  type FastifyRequest,
+  LogController,
+} from 'fastify';
 import { toRefusal } from './failures';
 import { Refusal } from './refusal';
 import type { Settings } from './settings';
@@ -20,7 +25,7 @@ export async function createHttpApp(settings: Settings): Promise<FastifyInstance
     trustProxy: settings.TRUST_PROXY,
     frameworkErrors: refuse,
     // Addresses hold positions, and a database error's details hold whole rows. Neither is logged.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     logger: {
       level: settings.LOG_LEVEL,
       serializers: {
