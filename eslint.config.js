@@ -102,6 +102,15 @@ export default defineConfig(
     },
   },
   {
+    // These run in Node, where no bundler inlines the environment.
+    files: ['{tests,bench}/**', 'dev/*.ts'],
+    rules: {
+      'expo/no-env-var-destructuring': 'off',
+      // A Playwright fixture that needs no others must still destructure them.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+    },
+  },
+  {
     // Jest's module factories can only `require`.
     files: ['tests/phone/**'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },

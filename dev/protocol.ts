@@ -17,3 +17,6 @@ export const CHICAGO = {
   cityId: '4887398',
   centre: { latitude: 41.8837, longitude: -87.6325 },
 } as const;
+
+/** Where the stand-ins look in the phone's storage. A journey sets these before the app starts. */
+export const STORAGE_KEYS = { token: 'stand-in-token', journey: 'journey' } as const;

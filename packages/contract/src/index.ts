@@ -8,6 +8,7 @@ export * from './friends';
 export * from './geo';
 export * from './identities';
 export * from './joining';
+export * from './links';
 export * from './map';
 export * from './me';
 export * from './media';

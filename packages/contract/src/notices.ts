@@ -24,15 +24,4 @@ export const noticeSchema = z.object({
 });
 export type Notice = z.infer<typeof noticeSchema>;
 
-/** The screens that links and notices can open. */
-export const appPaths = {
-  event: (eventId: string): string => `/e/${eventId}`,
-  requests: (eventId: string): string => `/e/${eventId}/requests`,
-  chat: (conversationId: string): string => `/chats/${conversationId}`,
-  member: (userId: string): string => `/members/${userId}`,
-  plans: '/plans',
-  friends: '/friends',
-  verification: '/verification',
-} as const;
-
 export const noticeRoutes = {} as const satisfies Routes;

@@ -44,6 +44,10 @@ async function finishJobs(ctx) {
 
 /** Lets tests in other processes set the scene. `World` is the client. */
 export function addTestRoutes({ app, ctx, mailbox, push }, clock) {
+  const underWay = new Set();
+  app.addHook('preHandler', async (request) => void underWay.add(request));
+  app.addHook('onSend', async (request) => void underWay.delete(request));
+
   app.post('/test/members', ({ body }) => createMember(ctx, body));
 
   app.post('/test/clock', ({ body }) => {
@@ -57,6 +61,8 @@ export function addTestRoutes({ app, ctx, mailbox, push }, clock) {
   });
 
   app.post('/test/reset', async () => {
+    // An app that was just closed may have left a request behind.
+    while (underWay.size > 1) await pause(5);
     await finishJobs(ctx);
     await sql`delete from users; delete from accounts; delete from photos`.execute(ctx.db);
     mailbox.received.length = 0;

@@ -1,0 +1,93 @@
+import { api, type City, isBlank } from '@hereabouts/contract';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { type ReactNode, useState } from 'react';
+import { queryFor } from '../core/queries';
+import { useSettled } from '../core/use-settled';
+import { describeRegion } from '../core/words';
+import { Card } from './card';
+import { EmptyState } from './empty-state';
+import { Loaded } from './loaded';
+import { Row } from './row';
+import { Sheet } from './sheet';
+import { TextField } from './text-field';
+
+function CityMatches({
+  text,
+  onChoose,
+}: {
+  text: string;
+  onChoose: (city: City) => void;
+}): ReactNode {
+  const search = useQuery({
+    ...queryFor(api.searchCities, { query: { q: useSettled(text) } }),
+    placeholderData: keepPreviousData,
+  });
+
+  if (search.data?.cities.length === 0) {
+    return (
+      <EmptyState icon="search" title="No city by that name" body="Try a larger one nearby." />
+    );
+  }
+  return (
+    <Loaded query={search} skeleton={null}>
+      {({ cities }) =>
+        cities.map((city) => (
+          <Row
+            key={city.id}
+            icon="business"
+            title={city.name}
+            caption={describeRegion(city)}
+            onPress={() => onChoose(city)}
+          />
+        ))
+      }
+    </Loaded>
+  );
+}
+
+function CitySearch({ onChoose }: { onChoose: (city: City) => void }): ReactNode {
+  const [text, setText] = useState('');
+  return (
+    <>
+      <TextField
+        label="Search cities"
+        value={text}
+        autoFocus
+        autoCorrect={false}
+        enterKeyHint="search"
+        onChangeText={setText}
+      />
+      {!isBlank(text) && <CityMatches text={text} onChoose={onChoose} />}
+    </>
+  );
+}
+
+interface Props {
+  value: City | null;
+  onChange: (city: City) => void;
+}
+
+export function CityField({ value, onChange }: Props): ReactNode {
+  const [isSearching, setIsSearching] = useState(false);
+
+  return (
+    <Card tight>
+      <Row
+        icon="business"
+        title={value?.name ?? 'Search for your city'}
+        caption={value ? describeRegion(value) : 'The map starts there when location is off'}
+        onPress={() => setIsSearching(true)}
+      />
+      {isSearching && (
+        <Sheet tall title="Your city" onClose={() => setIsSearching(false)}>
+          <CitySearch
+            onChoose={(city) => {
+              setIsSearching(false);
+              onChange(city);
+            }}
+          />
+        </Sheet>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,82 @@
+import type { Member } from '@hereabouts/contract';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { goTo } from '../core/navigate';
+import { typeScale } from '../core/theme';
+import { Avatar } from './avatar';
+import { Icon } from './icon';
+import { Chevron, rowStyles } from './row';
+import { Tappable } from './tappable';
+import { Text, type TextVariant } from './text';
+
+interface NameProps {
+  member: Pick<Member, 'displayName' | 'verified'>;
+  age?: number;
+  variant?: TextVariant;
+}
+
+/** "Maya, 29" and the verified badge. A long name gives way, so age and badge always show. */
+export function MemberName({ member, age, variant = 'strong' }: NameProps): ReactNode {
+  return (
+    <View style={styles.name}>
+      <Text variant={variant} numberOfLines={1} style={styles.shrinks}>
+        {member.displayName}
+      </Text>
+      {age !== undefined && <Text variant={variant} role="none">{`, ${age}`}</Text>}
+      {member.verified && (
+        <View accessible role="img" aria-label="Verified" style={styles.badge}>
+          <Icon
+            name="checkmark-circle"
+            size={Math.min(24, typeScale[variant].fontSize + 1)}
+            tone="accent"
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+interface RowProps {
+  member: Member;
+  age?: number;
+  caption?: string;
+  avatarSize?: number;
+  /** A control of its own at the end, in place of the chevron. */
+  action?: ReactNode;
+  /** For a member whose profile the viewer cannot open, such as one they blocked. */
+  unlinked?: boolean;
+}
+
+/** A member's face and name, leading to their profile. */
+export function MemberRow(props: RowProps): ReactNode {
+  const { member, age, caption, avatarSize = 44, action, unlinked } = props;
+  const hasProfile = !unlinked && !member.deleted;
+
+  return (
+    <View style={rowStyles.row}>
+      <Tappable
+        disabled={!hasProfile}
+        onPress={() => goTo('Member', { userId: member.id })}
+        style={[rowStyles.row, rowStyles.words]}
+      >
+        <Avatar member={member} size={avatarSize} />
+        <View style={rowStyles.words}>
+          <MemberName member={member} age={age} />
+          {!!caption && (
+            <Text variant="small" tone="muted">
+              {caption}
+            </Text>
+          )}
+        </View>
+        {hasProfile && !action && <Chevron />}
+      </Tappable>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  name: { maxWidth: '100%', flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
+  shrinks: { flexShrink: 1 },
+  badge: { marginLeft: 5 },
+});

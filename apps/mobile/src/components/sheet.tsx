@@ -1,0 +1,88 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import { type ReactNode, useEffect } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import Animated, { FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { motionMs, radius, space, themedStyles } from '../core/theme';
+import { useAndroidBack } from '../core/use-android-back';
+import { Text } from './text';
+
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel="Close"
+      accessibilityHint=""
+    />
+  );
+}
+
+interface Props {
+  title?: string;
+  /** A fixed, tall sheet, for content such as search results whose height keeps changing. */
+  tall?: boolean;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Open for as long as it is rendered: `{isOpen && <Sheet onClose={…}>…</Sheet>}`. */
+export function Sheet({ title, tall, onClose, children }: Props): ReactNode {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const paddingBottom = (keyboardHeight > 0 ? 0 : bottom) + space.gutter;
+
+  useAndroidBack(true, onClose);
+  useEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <Portal>
+      <Animated.View
+        role="dialog"
+        aria-modal
+        onAccessibilityEscape={onClose}
+        exiting={FadeOut.duration(motionMs.quick)}
+        style={[StyleSheet.absoluteFill, { bottom: keyboardHeight }]}
+      >
+        <BottomSheet
+          // Otherwise iOS reads the whole sheet as one element and hides what is in it.
+          accessible={false}
+          enablePanDownToClose
+          enableDynamicSizing={!tall}
+          snapPoints={tall ? ['100%'] : undefined}
+          topInset={top + space.xl}
+          backdropComponent={Backdrop}
+          backgroundStyle={styles.ground}
+          handleIndicatorStyle={styles.handle}
+          onClose={onClose}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View style={[styles.content, { paddingBottom }]}>
+              {title && <Text variant="heading">{title}</Text>}
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </Animated.View>
+    </Portal>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  ground: {
+    borderRadius: 0,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+  handle: { width: 36, backgroundColor: colors.outline },
+  content: { gap: space.md, paddingHorizontal: space.gutter, paddingTop: space.xs },
+}));

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { type DimensionValue, View } from 'react-native';
+import { radius, space, useTheme } from '../core/theme';
+import { Card } from './card';
+import { rowStyles } from './row';
+
+interface BoneProps {
+  width: DimensionValue;
+  height: number;
+  round?: boolean;
+}
+
+/** A grey shape where something is about to be. */
+export function Bone({ width, height, round }: BoneProps): ReactNode {
+  const backgroundColor = useTheme().colors.outline;
+  const borderRadius = round ? radius.pill : radius.sm;
+  return <View style={{ width, height, borderRadius, backgroundColor, opacity: 0.5 }} />;
+}
+
+export function SkeletonRows(): ReactNode {
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Loading"
+      style={{ gap: space.md, padding: space.gutter }}
+    >
+      {[1, 0.75, 0.5, 0.25].map((opacity) => (
+        <Card key={opacity} tight style={[rowStyles.row, { opacity }]}>
+          <Bone width={52} height={52} />
+          <View style={[rowStyles.words, { gap: space.sm }]}>
+            <Bone width="65%" height={14} />
+            <Bone width="40%" height={10} />
+          </View>
+        </Card>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,47 @@
+import type { PhotoPurpose } from '@hereabouts/contract';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { describeError } from '../core/failure';
+import { uploadPhoto } from '../core/http';
+import type { LocalPhoto } from '../device/photos';
+import { pickPhoto } from './pick-photo';
+
+const PHOTO_UPLOAD = { mutationKey: ['photo-upload'] };
+
+/** A form must not be saved while its photo is still on the way. */
+export function useIsUploadingPhoto(): boolean {
+  return useIsMutating(PHOTO_UPLOAD) > 0;
+}
+
+interface PhotoUpload {
+  pick: () => Promise<void>;
+  /** The photo that is on its way, or that failed to go. */
+  waiting: LocalPhoto | undefined;
+  isUploading: boolean;
+  problem: string | undefined;
+  retry: () => void;
+}
+
+/** Picks a photo for a form and uploads it at once. A failed one is kept for Retry. */
+export function usePhotoUpload(
+  purpose: PhotoPurpose,
+  onUploaded: (url: string) => void,
+): PhotoUpload {
+  const { mutate, variables, error, isPending, isSuccess } = useMutation({
+    ...PHOTO_UPLOAD,
+    mutationFn: (photo: LocalPhoto) => uploadPhoto(photo.uri, purpose),
+    onSuccess: ({ url }) => onUploaded(url),
+    // The problem is shown beside the photo, so no toast is needed.
+    onError: () => undefined,
+  });
+
+  return {
+    async pick() {
+      const photo = await pickPhoto();
+      if (photo) mutate(photo);
+    },
+    waiting: isSuccess ? undefined : variables,
+    isUploading: isPending,
+    problem: error ? describeError(error) : undefined,
+    retry: () => variables && mutate(variables),
+  };
+}

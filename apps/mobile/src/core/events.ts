@@ -1,0 +1,69 @@
+import { api, type EventView } from '@hereabouts/contract';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+import { tell, useIsLive } from './live';
+import { queryClient, queryFor, refreshKey } from './queries';
+import { onServerEvent } from './socket';
+
+const GATHER_UPDATES_MS = 250;
+
+/** An id for each card or screen that shows an event, so an id can be here twice. */
+const onScreen: string[] = [];
+
+function tellWhatIsOnScreen(): void {
+  tell('event:watch', { eventIds: [...new Set(onScreen)] });
+}
+
+/** One event, kept live for as long as it is on screen. */
+export function useEvent(id: string): UseQueryResult<EventView> {
+  const isLive = useIsLive();
+
+  useEffect(() => {
+    if (!isLive) return;
+    onScreen.push(id);
+    tellWhatIsOnScreen();
+    return () => {
+      onScreen.splice(onScreen.indexOf(id), 1);
+      tellWhatIsOnScreen();
+    };
+  }, [id, isLive]);
+
+  // No updates arrive for an event that is off screen, so a cached one is always checked.
+  return useQuery({ ...queryFor(api.getEvent, { params: { id } }), staleTime: 0 });
+}
+
+/** Shows the reply to a write at once, wherever the event is open. */
+export async function storeEvent(event: EventView): Promise<void> {
+  const { queryKey } = queryFor(api.getEvent, { params: { id: event.id } });
+  // A read that began before the write would put the old state back.
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, event);
+}
+
+export function refreshEvent(id: string): Promise<void> {
+  return refreshKey(queryFor(api.getEvent, { params: { id } }).queryKey);
+}
+
+/** Gathers `event:update`s, so that a burst of joins costs one refetch. */
+export function useEventUpdates(handle: (eventIds: string[]) => void): void {
+  const onUpdates = useEffectEvent(handle);
+
+  useEffect(() => {
+    const gathered = new Set<string>();
+    let timer: ReturnType<typeof setTimeout> | undefined;
+
+    function deliver(): void {
+      onUpdates([...gathered]);
+      gathered.clear();
+    }
+
+    const stopListening = onServerEvent('event:update', ({ eventId }) => {
+      if (gathered.size === 0) timer = setTimeout(deliver, GATHER_UPDATES_MS);
+      gathered.add(eventId);
+    });
+    return () => {
+      stopListening();
+      clearTimeout(timer);
+    };
+  }, []);
+}

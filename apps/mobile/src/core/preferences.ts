@@ -1,0 +1,16 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import type { AppearanceChoice } from '../device/system';
+
+interface Preferences {
+  appearance: AppearanceChoice;
+}
+
+/** Choices that belong to the phone, and so outlast a sign-out. */
+export const usePreferences = create<Preferences>()(
+  persist((): Preferences => ({ appearance: 'system' }), {
+    name: 'preferences',
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);

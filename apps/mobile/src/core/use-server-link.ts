@@ -1,0 +1,26 @@
+import { useEffect } from 'react';
+import { refreshEvent, useEventUpdates } from './events';
+import { useCatchUp, useServerEvent } from './live';
+import { forgetShownPhotos } from './photo-cache';
+import { queryClient, refreshKey } from './queries';
+import { refreshMe } from './session';
+import { useSession } from './session-state';
+import { openSocket } from './socket';
+
+/** Holds the member's socket open, and keeps what every feature shares in step with it. */
+export function useServerLink(): void {
+  const token = useSession((session) => session.token);
+  useEffect(() => (token ? openSocket(token) : undefined), [token]);
+
+  useCatchUp(() => {
+    void refreshMe();
+    void queryClient.invalidateQueries();
+  });
+  useServerEvent('me:update', refreshMe);
+  useEventUpdates((eventIds) => eventIds.forEach(refreshEvent));
+  useServerEvent('visibility:update', () => {
+    queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
+    void refreshKey([]);
+    void forgetShownPhotos();
+  });
+}

@@ -1,0 +1,3 @@
+import type { KeptPhotos } from '../kept-photos';
+
+export const keptPhotos: KeptPhotos = {};

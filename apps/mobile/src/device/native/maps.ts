@@ -1,0 +1,5 @@
+import type { Maps } from '../maps';
+
+export function createNativeMaps(_provider: 'google' | 'default'): Maps {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { SelfieCamera } from '../selfie-camera';
+
+export const selfieCamera: SelfieCamera = {};

@@ -1,0 +1,5 @@
+import type { SocialSignIn } from '../social-sign-in';
+
+export function createNativeSocialSignIn(): SocialSignIn {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function useFriendRequestCount(): number {
+  return 0;
+}

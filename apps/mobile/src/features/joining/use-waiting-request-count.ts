@@ -1,0 +1,3 @@
+export function useWaitingRequestCount(): number {
+  return 0;
+}

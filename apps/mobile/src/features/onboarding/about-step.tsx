@@ -1,0 +1,36 @@
+import { PROFILE_LIMITS } from '@hereabouts/contract';
+import type { ReactNode } from 'react';
+import { useController, useFormContext } from 'react-hook-form';
+import { GenderPicker } from '../../components/gender-picker';
+import { Text } from '../../components/text';
+import { FormField } from '../../components/text-field';
+import { BirthDateField } from './birth-date-field';
+import type { OnboardingValues } from './use-onboarding';
+
+export function AboutStep(): ReactNode {
+  const { control } = useFormContext<OnboardingValues>();
+  const birthDate = useController({ control, name: 'birthDate' });
+  const { field: gender } = useController({ control, name: 'gender' });
+
+  return (
+    <>
+      <Text variant="title">Who are you?</Text>
+      <FormField
+        control={control}
+        name="displayName"
+        label="Name"
+        hint="This is how you appear at events and in chats."
+        limit={PROFILE_LIMITS.displayName.max}
+        autoComplete="given-name"
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <BirthDateField
+        value={birthDate.field.value}
+        problem={birthDate.fieldState.error?.message}
+        onChange={birthDate.field.onChange}
+      />
+      <GenderPicker value={gender.value ?? null} onChange={gender.onChange} />
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import { PROFILE_LIMITS } from '@hereabouts/contract';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { InterestPicker } from '../../components/interest-picker';
+import { Text } from '../../components/text';
+import { FieldProblem } from '../../components/text-field';
+import type { OnboardingValues } from './use-onboarding';
+
+export function InterestsStep(): ReactNode {
+  const { field, fieldState } = useController<OnboardingValues, 'interests'>({ name: 'interests' });
+
+  return (
+    <>
+      <Text variant="title">What are you into?</Text>
+      <Text tone="muted">
+        Choose up to {PROFILE_LIMITS.interests}. People nearby see what you have in common.
+      </Text>
+      <InterestPicker
+        value={field.value}
+        onChange={(interests) => {
+          field.onChange(interests);
+          // Chips have no blur of their own, and one too many should be flagged at once.
+          field.onBlur();
+        }}
+      />
+      <FieldProblem problem={fieldState.error?.message} />
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import { PortalProvider } from '@gorhom/portal';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { type ReactNode, useEffect, useState } from 'react';
+import { dismissPrompt, PromptHost } from '../components/prompts';
+import { ToastHost } from '../components/toast-host';
+import { useFollowLinks } from '../core/links';
+import { navigationRef } from '../core/navigate';
+import { useTheme } from '../core/theme';
+import { hideToast } from '../core/toast';
+import { EmailAddressScreen } from '../screens/email-address-screen';
+import { EmailCodeScreen } from '../screens/email-code-screen';
+import { OnboardingScreen } from '../screens/onboarding-screen';
+import { SuspendedScreen } from '../screens/suspended-screen';
+import { DeleteAccountScreen } from '../screens/delete-account-screen';
+import { WelcomeScreen } from '../screens/welcome-screen';
+import { MemberStack } from './member-stack';
+import { Stack } from './stack';
+
+const STACKS = {
+  guest: (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Welcome" component={WelcomeScreen} />
+      <Stack.Screen name="EmailAddress" component={EmailAddressScreen} />
+      <Stack.Screen name="EmailCode" component={EmailCodeScreen} />
+    </Stack.Navigator>
+  ),
+  onboarding: (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+    </Stack.Navigator>
+  ),
+  suspended: (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Suspended" component={SuspendedScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+    </Stack.Navigator>
+  ),
+  member: <MemberStack />,
+};
+
+export function Navigation({ stage }: { stage: keyof typeof STACKS }): ReactNode {
+  const { scheme, colors } = useTheme();
+  const [isReady, setIsReady] = useState(false);
+  useFollowLinks(isReady && stage === 'member');
+
+  // What was being said to one account must not be left on screen for the next.
+  useEffect(() => dismissPrompt, []);
+  useEffect(() => hideToast, []);
+
+  const theme = {
+    ...DefaultTheme,
+    dark: scheme === 'dark',
+    colors: {
+      primary: colors.accent,
+      background: colors.page,
+      card: colors.surface,
+      text: colors.text,
+      border: colors.outline,
+      notification: colors.fill,
+    },
+  };
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      onReady={() => {
+        setIsReady(true);
+        hideSplash();
+      }}
+    >
+      <PortalProvider>
+        {STACKS[stage]}
+        <PromptHost />
+      </PortalProvider>
+      <ToastHost />
+    </NavigationContainer>
+  );
+}

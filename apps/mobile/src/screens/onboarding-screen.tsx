@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { showMenu } from '../components/prompts';
+import { Scroll } from '../components/scroll';
+import { Steps } from '../components/steps';
+import { goTo } from '../core/navigate';
+import { signOut } from '../core/session';
+import { AboutStep } from '../features/onboarding/about-step';
+import { InterestsStep } from '../features/onboarding/interests-step';
+import { LocationStep } from '../features/onboarding/location-step';
+import { PhotoStep } from '../features/onboarding/photo-step';
+import { useOnboarding } from '../features/onboarding/use-onboarding';
+
+export function OnboardingScreen(): ReactNode {
+  const { form, steps } = useOnboarding();
+
+  function offerWaysOut(): void {
+    void showMenu([
+      { icon: 'log-out', title: 'Sign out', caption: 'What you entered isn’t kept', run: signOut },
+      {
+        icon: 'trash',
+        title: 'Delete account',
+        danger: true,
+        run: () => goTo('DeleteAccount'),
+      },
+    ]);
+  }
+
+  return (
+    <FormProvider {...form}>
+      <Steps title="Your profile" finishLabel="Start exploring" onClose={offerWaysOut} {...steps}>
+        <Scroll key={steps.step}>
+          {steps.step === 0 && <AboutStep />}
+          {steps.step === 1 && <InterestsStep />}
+          {steps.step === 2 && <PhotoStep />}
+          {steps.step === 3 && <LocationStep />}
+        </Scroll>
+      </Steps>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,23 @@
+import type { SignedIn } from '@hereabouts/contract';
+import { outside } from '@hereabouts/mobile/src/core/outside';
+import { signOut, startSession } from '@hereabouts/mobile/src/core/session';
+import axios from 'axios';
+import type { ReactNode } from 'react';
+import { TEST_LOGINS } from '../protocol';
+import { Control, Section } from './controls';
+
+async function signInAs(email: string): Promise<void> {
+  await signOut();
+  const { data } = await axios.post<SignedIn>(`${outside().serverUrl}/dev/sign-in`, { email });
+  await startSession(data);
+}
+
+export function SignInSection({ onDone }: { onDone: () => void }): ReactNode {
+  return (
+    <Section title="Sign in as">
+      {TEST_LOGINS.map(({ email, label }) => (
+        <Control key={email} label={label} onPress={() => signInAs(email).then(onDone)} />
+      ))}
+    </Section>
+  );
+}

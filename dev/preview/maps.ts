@@ -1,0 +1,5 @@
+import type { Maps } from '@hereabouts/mobile/src/device/maps';
+
+export function createStandInMaps(): Maps {
+  return {};
+}

@@ -1,0 +1,26 @@
+body {
+  background: #55575e;
+}
+
+iframe {
+  width: 390px;
+  height: min(844px, 96vh);
+  margin: auto;
+  border: 0;
+  border-radius: 36px;
+}
+
+/* A phone has neither scroll bars nor focus rings around its fields. */
+* {
+  scrollbar-width: none;
+}
+
+input,
+textarea {
+  outline: none;
+}
+
+/* react-native-web ignores `thumbColor` on a switch that is on. */
+div:has(+ input[role='switch']) {
+  background-color: white !important;
+}

@@ -1,0 +1,5 @@
+import type { Billing } from '@hereabouts/mobile/src/device/billing';
+
+export function createStandInBilling(_serverUrl: string): Billing {
+  return {};
+}

@@ -1,0 +1,26 @@
+import type { Outside } from '@hereabouts/mobile/src/core/outside';
+import { createStandInBilling } from './billing';
+import { createStandInKeptPhotos } from './kept-photos';
+import { standInLocation } from './location';
+import { createStandInNotifications } from './notifications';
+import { createStandInPush } from './push';
+import { createStandInSelfieCamera } from './selfie-camera';
+import { createStandInSocialSignIn } from './social-sign-in';
+import { standInTokenStore } from './token-store';
+
+/** The stand-ins that need no browser, and so serve the preview and the phone tests alike. */
+export function createStandIns(
+  serverUrl: string,
+): Omit<Outside, 'system' | 'photos' | 'maps' | 'datePicker'> {
+  return {
+    serverUrl,
+    tokenStore: standInTokenStore,
+    location: standInLocation,
+    keptPhotos: createStandInKeptPhotos(),
+    selfieCamera: createStandInSelfieCamera(),
+    notifications: createStandInNotifications(),
+    socialSignIn: createStandInSocialSignIn(serverUrl),
+    billing: createStandInBilling(serverUrl),
+    push: createStandInPush(serverUrl),
+  };
+}

@@ -1,0 +1,5 @@
+import type { Notifications } from '@hereabouts/mobile/src/device/notifications';
+
+export function createStandInNotifications(): Notifications {
+  return {};
+}

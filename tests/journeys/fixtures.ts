@@ -1,0 +1,56 @@
+import { STORAGE_KEYS } from '@hereabouts/dev/protocol';
+import { test as base, expect } from '@playwright/test';
+import { startServerProcess } from '../support/server/child';
+import { World } from '../support/world';
+
+export const test = base.extend({
+  server: [
+    async ({}, provide) => {
+      const server = await startServerProcess();
+      await provide(server);
+      await server.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  async world({ server }, provide) {
+    const world = new World();
+    world.attach(server.url);
+    await provide(world);
+    await world.reset();
+  },
+
+  /**
+   * Opens the app on a phone of its own, as `member` or else as a guest. `link` is one of
+   * `appPaths`, and `location` sets the stand-in's `access` and `point`.
+   */
+  async openApp({ browser, world }, provide) {
+    const contexts = [];
+    const crashes = [];
+
+    await provide(async (member, { link, location } = {}) => {
+      const localStorage = [
+        { name: STORAGE_KEYS.journey, value: JSON.stringify({ serverUrl: world.url, location }) },
+        { name: STORAGE_KEYS.token, value: member?.token ?? '' },
+      ];
+      const origin = test.info().project.use.baseURL;
+      const context = await browser.newContext({
+        storageState: { cookies: [], origins: [{ origin, localStorage }] },
+      });
+      contexts.push(context);
+
+      const page = await context.newPage();
+      page.on('pageerror', (error) => crashes.push(error));
+      await page.goto(link ? `/?link=${link}` : '/');
+      return page;
+    });
+
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(crashes).toEqual([]);
+  },
+});
+
+/** Of several controls with one name, this takes the topmost, as in a sheet. */
+export function tap(page, name, role = 'button') {
+  return page.getByRole(role, { name, exact: true }).last().click();
+}

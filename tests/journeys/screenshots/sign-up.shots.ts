@@ -1,0 +1,53 @@
+import { expect } from '@playwright/test';
+import { tap, test } from '../fixtures';
+import { shoot } from './shoot';
+
+test('welcome and email sign-in', async ({ openApp }) => {
+  const page = await openApp();
+  await expect(page.getByRole('heading', { name: 'Hereabouts' })).toBeVisible();
+  await shoot(page, 'welcome');
+
+  await tap(page, 'Continue with email');
+  await page.getByLabel('Email').fill('robin@example');
+  await tap(page, 'Send code');
+  await shoot(page, 'email-problem');
+
+  await page.getByLabel('Email').fill('robin@example.com');
+  await tap(page, 'Send code');
+  await page.getByLabel('Code', { exact: true }).fill('4815');
+  await shoot(page, 'email-code');
+});
+
+test('onboarding', async ({ world, openApp }) => {
+  const page = await openApp(await world.member({ onboarded: false }));
+  await page.getByLabel('Name').fill('Robin');
+  await page.getByLabel('Birth month').fill('05');
+  await page.getByLabel('Day').fill('17');
+  await page.getByLabel('Year').fill('2020');
+  await tap(page, 'Next');
+  await expect(page.getByText('You must be 18 or older')).toBeVisible();
+  await shoot(page, 'onboarding-about');
+
+  await page.getByLabel('Year').fill('1995');
+  await expect(page.getByText('You must be 18 or older')).toBeHidden();
+  await tap(page, 'Next');
+  await tap(page, 'Nightlife', 'checkbox');
+  await shoot(page, 'onboarding-interests');
+
+  await tap(page, 'Next');
+  await shoot(page, 'onboarding-photo');
+  await tap(page, 'Add a photo');
+  await shoot(page, 'photo-source');
+  const chooser = page.waitForEvent('filechooser');
+  await tap(page, 'Choose from library');
+  await (
+    await chooser
+  ).setFiles({ name: 'me.jpg', mimeType: 'image/jpeg', buffer: await world.jpeg() });
+  await expect(page.getByText('Change photo')).toBeVisible();
+
+  await tap(page, 'Next');
+  await shoot(page, 'onboarding-location');
+  await tap(page, /^Search for your city/);
+  await page.getByLabel('Search cities').fill('san');
+  await shoot(page, 'city-search');
+});

@@ -1,0 +1,6 @@
+import { startTestServer } from './test-server';
+
+const server = await startTestServer();
+// Also fires when the test run dies, so that no server or database is left behind.
+process.once('disconnect', () => server.stop().then(() => process.exit()));
+process.send(server.url);
