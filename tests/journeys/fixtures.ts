@@ -54,3 +54,7 @@ export const test = base.extend({
 export function tap(page, name, role = 'button') {
   return page.getByRole(role, { name, exact: true }).last().click();
 }
+
+export function fill(page, name, text) {
+  return page.getByRole('textbox', { name, exact: true }).fill(text);
+}

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { tap, test } from '../fixtures';
+import { fill, tap, test } from '../fixtures';
 import { shoot } from './shoot';
 
 test('welcome and email sign-in', async ({ openApp }) => {
@@ -8,27 +8,27 @@ test('welcome and email sign-in', async ({ openApp }) => {
   await shoot(page, 'welcome');
 
   await tap(page, 'Continue with email');
-  await page.getByLabel('Email').fill('robin@example');
+  await fill(page, 'Email', 'robin@example');
   await tap(page, 'Send code');
   await shoot(page, 'email-problem');
 
-  await page.getByLabel('Email').fill('robin@example.com');
+  await fill(page, 'Email', 'robin@example.com');
   await tap(page, 'Send code');
-  await page.getByLabel('Code', { exact: true }).fill('4815');
+  await fill(page, 'Code', '4815');
   await shoot(page, 'email-code');
 });
 
 test('onboarding', async ({ world, openApp }) => {
   const page = await openApp(await world.member({ onboarded: false }));
-  await page.getByLabel('Name').fill('Robin');
-  await page.getByLabel('Birth month').fill('05');
-  await page.getByLabel('Day').fill('17');
-  await page.getByLabel('Year').fill('2020');
+  await fill(page, 'Name', 'Robin');
+  await fill(page, 'Birth month', '05');
+  await fill(page, 'Day', '17');
+  await fill(page, 'Year', '2020');
   await tap(page, 'Next');
   await expect(page.getByText('You must be 18 or older')).toBeVisible();
   await shoot(page, 'onboarding-about');
 
-  await page.getByLabel('Year').fill('1995');
+  await fill(page, 'Year', '1995');
   await expect(page.getByText('You must be 18 or older')).toBeHidden();
   await tap(page, 'Next');
   await tap(page, 'Nightlife', 'checkbox');
@@ -48,6 +48,6 @@ test('onboarding', async ({ world, openApp }) => {
   await tap(page, 'Next');
   await shoot(page, 'onboarding-location');
   await tap(page, /^Search for your city/);
-  await page.getByLabel('Search cities').fill('san');
+  await fill(page, 'Search cities', 'san');
   await shoot(page, 'city-search');
 });

@@ -14,7 +14,8 @@ type Destination = {
  * event and its chat, which lead to each other, never pile up.
  */
 export function goTo(...[name, params]: Destination): void {
-  const { routes, index: top } = navigationRef.getRootState();
+  const routes = navigationRef.getRootState()?.routes ?? [];
+  const top = routes.length - 1;
   const open = routes.findIndex(
     (route) => route.name === name && JSON.stringify(route.params) === JSON.stringify(params),
   );
@@ -31,5 +32,5 @@ export function replaceWith(...[name, params]: Destination): void {
 }
 
 export function goBack(): void {
-  if (navigationRef.getRootState().index > 0) navigationRef.goBack();
+  if (navigationRef.canGoBack()) navigationRef.goBack();
 }
