@@ -24,4 +24,20 @@ export const noticeSchema = z.object({
 });
 export type Notice = z.infer<typeof noticeSchema>;
 
-export const noticeRoutes = {} as const satisfies Routes;
+const pushTargetSchema = z.object({
+  token: z.string().regex(/^[!-~]{1,1024}$/, 'That push token is not valid'),
+  platform: z.enum(['ios', 'android']),
+});
+/** One install of the app, as a push service addresses it. */
+export type PushTarget = z.infer<typeof pushTargetSchema>;
+
+export const noticeRoutes = {
+  registerPushToken: {
+    method: 'PUT',
+    path: '/me/push-token',
+    summary: 'Sends the member’s pushes to this phone until its session ends',
+    access: 'member',
+    rate: { count: 30, seconds: 60 },
+    body: pushTargetSchema,
+  },
+} as const satisfies Routes;

@@ -1,9 +1,4 @@
-import type { Notice } from '@hereabouts/contract';
-
-export interface PushTarget {
-  token: string;
-  platform: 'ios' | 'android';
-}
+import type { Notice, PushTarget } from '@hereabouts/contract';
 
 export interface PushSender {
   send: (targets: PushTarget[], notice: Notice) => Promise<void>;

@@ -1,7 +1,6 @@
-import type { PhotoPurpose } from '@hereabouts/contract';
+import type { PhotoPurpose, PushTarget } from '@hereabouts/contract';
 import type { Generated } from 'kysely';
 import type { Identity } from '../outside/identity-providers';
-import type { PushTarget } from '../outside/push-sender';
 
 export interface AccountTables {
   accounts: { id: Generated<string>; email: string | null; createdAt: Date };
@@ -9,6 +8,7 @@ export interface AccountTables {
     provider: Identity['provider'];
     subject: string;
     accountId: string;
+    /** Apple's, kept only to be revoked. It is of no use without our private key. */
     refreshToken: string | null;
   };
   signInCodes: { email: string; codeHash: string; attempts: number; expiresAt: Date };

@@ -27,17 +27,26 @@ async function findOrCreateAccount(tx: Context, identity: Identity): Promise<str
     .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
     .returning('id')
     .executeTakeFirstOrThrow();
+  return account.id;
+}
+
+async function saveIdentity(tx: Context, identity: Identity, accountId: string): Promise<void> {
+  const { provider, subject, refreshToken = null } = identity;
   await tx.db
     .insertInto('identities')
-    .values({ provider, subject, accountId: account.id })
+    .values({ provider, subject, accountId, refreshToken })
+    .onConflict((conflict) =>
+      conflict.columns(['provider', 'subject']).doUpdateSet({ refreshToken }),
+    )
     .execute();
-  return account.id;
 }
 
 /** Starts a session for an identity that the caller has already verified. */
 export function signIn(ctx: Context, identity: Identity): Promise<SignedIn> {
   return inTransaction(ctx, async (tx) => {
     const accountId = await findOrCreateAccount(tx, identity);
+    await saveIdentity(tx, identity, accountId);
+
     const token = randomBytes(32).toString('base64url');
     await tx.db
       .insertInto('sessions')
