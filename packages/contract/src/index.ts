@@ -23,3 +23,4 @@ export * from './route';
 export * from './safety';
 export * from './socket';
 export * from './text';
+export * from './verification';

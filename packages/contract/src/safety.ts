@@ -4,8 +4,6 @@ import { type ErrorKinds, idSchema, type Routes } from './route';
 import { paragraphSchema } from './text';
 import { verificationErrors, verificationRoutes } from './verification';
 
-export * from './verification';
-
 export const REPORT_LIMITS = { note: { max: 500 } } as const;
 
 export const reportTargetSchema = z.object({

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { ReportSheet } from '../features/safety/report-sheet';
 import { BlockedScreen } from '../screens/blocked-screen';
 import { BoostScreen } from '../screens/boost-screen';
 import { ChatScreen } from '../screens/chat-screen';
@@ -57,6 +58,7 @@ export function MemberStack(): ReactNode {
           <Stack.Screen name="Paywall" component={PaywallScreen} />
         </Stack.Group>
       </Stack.Navigator>
+      <ReportSheet />
     </>
   );
 }
