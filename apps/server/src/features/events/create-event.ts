@@ -1,69 +1,72 @@
-import {
-  endProblem,
-  type EventView,
-  finishOf,
-  type NewEvent,
-  snapToGrid,
-  startProblem,
-} from '@hereabouts/contract';
-import timeZoneAt from '@photostructure/tz-lookup';
+import type { EventView, NewEvent } from '@hereabouts/contract';
 import { type Context, inTransaction } from '../../core/context';
-import { invalidField } from '../../core/refusal';
+import { Refusal } from '../../core/refusal';
 import type { Viewer } from '../../core/sessions';
-import { sqlPoint } from '../../core/sql';
 import { createEventChat } from '../chat/membership';
-import { attachPhotos } from '../media/photos';
 import { announceEvent } from './announce';
+import { replaceCover } from './cover';
 import { readEvent } from './event-view';
-import { toInstant } from './times';
+import { toSchedule } from './schedule';
+import { toSite } from './site';
 
-export async function createEvent(
-  ctx: Context,
+/** Makes a retry wait for its first try, and a new event for a suspension or deletion under way. */
+async function lockHost(tx: Context, hostId: string): Promise<void> {
+  const { suspended, deletedAt } = await tx.db
+    .selectFrom('users')
+    .select(['suspended', 'deletedAt'])
+    .where('id', '=', hostId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+  if (deletedAt) throw new Refusal('signed_out');
+  if (suspended) throw new Refusal('suspended');
+}
+
+async function findEarlierTry(
+  tx: Context,
   host: Viewer,
-  fields: NewEvent,
-): Promise<EventView> {
-  const { location } = fields;
-  const timeZone = timeZoneAt(location.latitude, location.longitude);
-  const startAt = toInstant(fields.startAt, timeZone);
-  const endAt = fields.endAt ? toInstant(fields.endAt, timeZone) : null;
+  { clientId }: NewEvent,
+): Promise<string | undefined> {
+  if (!clientId) return undefined;
+  const event = await tx.db
+    .selectFrom('events')
+    .select('id')
+    .where('hostId', '=', host.id)
+    .where('clientId', '=', clientId)
+    .executeTakeFirst();
+  return event?.id;
+}
 
-  const badStart = startProblem(startAt, ctx.now());
-  if (badStart) throw invalidField('startAt', badStart);
-  const badEnd = endAt && endProblem(startAt, endAt);
-  if (badEnd) throw invalidField('endAt', badEnd);
+async function insertEvent(tx: Context, host: Viewer, fields: NewEvent): Promise<string> {
+  const now = tx.now();
+  const site = toSite(fields);
+  const schedule = toSchedule(fields, { timeZone: site.timeZone, now });
 
+  const event = await tx.db
+    .insertInto('events')
+    .values({
+      ...fields,
+      ...site,
+      ...schedule,
+      hostId: host.id,
+      participantCount: 1,
+      createdAt: now,
+    })
+    .returning(['id', 'pin'])
+    .executeTakeFirstOrThrow();
+  await tx.db
+    .insertInto('participations')
+    .values({ eventId: event.id, userId: host.id, state: 'joined', updatedAt: now })
+    .execute();
+  await createEventChat(tx, event.id, host.id);
+  await replaceCover(tx, host, { id: event.id, coverUrl: null }, fields.coverUrl);
+  await announceEvent(tx, event);
+  return event.id;
+}
+
+export function createEvent(ctx: Context, host: Viewer, fields: NewEvent): Promise<EventView> {
   return inTransaction(ctx, async (tx) => {
-    const event = await tx.db
-      .insertInto('events')
-      .values({
-        ...fields,
-        hostId: host.id,
-        startAt,
-        endAt,
-        finishAt: finishOf(startAt, endAt),
-        timeZone,
-        location: sqlPoint(location),
-        pin: sqlPoint(fields.visibility === 'private' ? snapToGrid(location) : location),
-        participantCount: 1,
-        createdAt: tx.now(),
-      })
-      .returning(['id', 'pin'])
-      .executeTakeFirstOrThrow();
-
-    await tx.db
-      .insertInto('participations')
-      .values({ eventId: event.id, userId: host.id, state: 'joined', updatedAt: tx.now() })
-      .execute();
-    await createEventChat(tx, event.id, host.id);
-    if (fields.coverUrl) {
-      await attachPhotos(tx, [fields.coverUrl], {
-        accountId: host.accountId,
-        purpose: 'cover',
-        to: event.id,
-      });
-    }
-
-    await announceEvent(tx, event);
-    return readEvent(tx, host, event.id);
+    await lockHost(tx, host.id);
+    const id = (await findEarlierTry(tx, host, fields)) ?? (await insertEvent(tx, host, fields));
+    return readEvent(tx, host, id);
   });
 }
