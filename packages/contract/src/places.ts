@@ -12,6 +12,21 @@ export const citySchema = z.object({
 });
 export type City = z.infer<typeof citySchema>;
 
+const placeSchema = citySchema.extend({
+  kind: z.enum(['city', 'neighbourhood', 'park', 'station', 'venue']),
+});
+export type Place = z.infer<typeof placeSchema>;
+
+/** What is known of a point on the map. */
+const spotSchema = z.object({
+  /** The place, neighbourhood or city that it lies in. */
+  name: z.string().nullable(),
+  timeZone: z.string(),
+  /** How far the clocks there are ahead of UTC at present. */
+  utcOffsetMinutes: z.number(),
+});
+export type Spot = z.infer<typeof spotSchema>;
+
 /** A point in a query string: `latitude,longitude`. */
 export const nearSchema = z
   .string()
@@ -20,6 +35,10 @@ export const nearSchema = z
     return { latitude, longitude };
   })
   .pipe(pointSchema);
+
+export function toNear({ latitude, longitude }: Point): string {
+  return `${latitude},${longitude}`;
+}
 
 const searchSchema = z.object({
   q: lineSchema({ max: 100 }).default(''),
@@ -34,5 +53,21 @@ export const placeRoutes = {
     access: 'account',
     query: searchSchema,
     reply: z.object({ cities: z.array(citySchema) }),
+  },
+  searchPlaces: {
+    method: 'GET',
+    path: '/places',
+    summary: 'Cities, neighbourhoods and places by name, ranked by size and nearness to `near`',
+    access: 'account',
+    query: searchSchema,
+    reply: z.object({ places: z.array(placeSchema) }),
+  },
+  describeSpot: {
+    method: 'GET',
+    path: '/places/spot',
+    summary: 'The time zone at a point, and a name to suggest for it',
+    access: 'account',
+    query: z.object({ near: nearSchema }),
+    reply: spotSchema,
   },
 } as const satisfies Routes;

@@ -6,5 +6,8 @@ import { searchCities } from './cities';
 export const places: Feature = {
   routes: [
     route(api.searchCities, (_, { query }) => ({ cities: searchCities(query.q, query.near) })),
+    route(api.searchPlaces, (_, { query }) => ({
+      places: searchCities(query.q, query.near).map((city) => ({ ...city, kind: 'city' as const })),
+    })),
   ],
 };
