@@ -16,6 +16,7 @@ export const test = base.extend({
   async world({ server }, provide) {
     const world = new World();
     world.attach(server.url);
+    world.memberDefaults = { hasFace: true };
     await provide(world);
     await world.reset();
   },

@@ -5,6 +5,7 @@ import { TestMember } from './member';
 export class World {
   sockets = [];
   aheadMs = 0;
+  memberDefaults = {};
 
   attach(url) {
     this.url = url;
@@ -20,10 +21,13 @@ export class World {
 
   /**
    * A new member in Chicago's Loop. `options` takes the profile's fields, and `email`, `role`,
-   * `premium`, `position` (null for none) and `onboarded`.
+   * `premium`, `position` (null for none), `hasFace` and `onboarded`.
    */
   async member(options) {
-    return new TestMember(this, await this.control('/test/members', options));
+    return new TestMember(
+      this,
+      await this.control('/test/members', { ...this.memberDefaults, ...options }),
+    );
   }
 
   members(count, options) {

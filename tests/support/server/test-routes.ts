@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 import { CHICAGO } from '@hereabouts/dev/protocol';
+import { drawAvatar } from '@hereabouts/dev/seed/avatars';
 import { authorize } from '@hereabouts/server/src/core/sessions';
 import { signIn } from '@hereabouts/server/src/features/auth/sign-in';
+import { storePhoto } from '@hereabouts/server/src/features/media/photos';
 import { createProfile } from '@hereabouts/server/src/features/profile/create-profile';
 import { updatePosition } from '@hereabouts/server/src/features/profile/position';
 import { addDays } from 'date-fns';
@@ -16,6 +18,8 @@ async function createMember(ctx, options) {
     role = 'member',
     premium = false,
     onboarded = true,
+    displayName = 'Robin',
+    hasFace = false,
     ...profile
   } = options;
 
@@ -23,11 +27,14 @@ async function createMember(ctx, options) {
   if (!onboarded) return { token, email };
 
   const { accountId } = await authorize(ctx, token, 'session');
-  const { id, displayName } = await createProfile(ctx, accountId, {
-    displayName: 'Robin',
+  const face =
+    hasFace &&
+    (await storePhoto(ctx, await drawAvatar(displayName), { accountId, purpose: 'profile' }));
+  const { id } = await createProfile(ctx, accountId, {
+    displayName,
     birthDate: '1995-05-17',
     interests: [],
-    photoUrls: [],
+    photoUrls: face ? [face.url] : [],
     cityId: CHICAGO.cityId,
     ...profile,
   });

@@ -1,4 +1,4 @@
-import { api, type City } from '@hereabouts/contract';
+import { api, type City, toNear } from '@hereabouts/contract';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
@@ -20,8 +20,7 @@ async function findOwnCity(): Promise<City | null> {
   const point = (await location.lastKnown()) ?? (await findFix());
   if (!point) return null;
 
-  const near = `${point.latitude},${point.longitude}`;
-  const { cities } = await call(api.searchCities, { query: { near } });
+  const { cities } = await call(api.searchCities, { query: { near: toNear(point) } });
   return cities[0] ?? null;
 }
 
