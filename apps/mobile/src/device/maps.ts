@@ -2,7 +2,14 @@ import type { Bounds, Point } from '@hereabouts/contract';
 import type { ComponentType, ReactNode, Ref } from 'react';
 
 /** At zoom 0 the globe is 256 points wide, and each step doubles that. */
-export const ZOOM = { min: 2, city: 13, neighbourhood: 15, street: 18, max: 20 } as const;
+export const ZOOM = {
+  min: 2,
+  city: 13,
+  neighbourhood: 15,
+  blocks: 16,
+  street: 18,
+  max: 20,
+} as const;
 
 /** The degrees of longitude under one point of the screen. */
 export function degreesPerPoint(zoom: number): number {
