@@ -4,6 +4,9 @@ import { readSettings } from './core/settings';
 import { createIdentityProviders } from './features/identities/providers';
 import { createServer } from './server';
 
+// Under the 30 s after which most supervisors kill a process.
+const SHUTDOWN_DEADLINE_MS = 25_000;
+
 async function serve(): Promise<void> {
   loadEnvFile({ quiet: true });
   const settings = readSettings(process.env);
@@ -16,7 +19,11 @@ async function serve(): Promise<void> {
   });
   await app.listen({ host: settings.HOST, port: settings.PORT });
 
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void app.close());
+  await new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  app.log.info('Finishing the requests under way');
+  setTimeout(() => process.exit(1), SHUTDOWN_DEADLINE_MS);
+  await app.close();
+  process.exit();
 }
 
 serve().catch((error: Error) => {

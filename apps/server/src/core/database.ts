@@ -2,12 +2,16 @@ import type { Point } from '@hereabouts/contract';
 import type { FastifyBaseLogger } from 'fastify';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { connectionsOf } from './connections';
 import type { Tables } from './tables';
 
 export type Database = Kysely<Tables>;
 
 const POOL_SIZE = 16;
-const CONNECT_TIMEOUT_MS = 10_000;
+// Under the app's 15 s, so that it hears a 503 before it gives up.
+const TIMEOUT_MS = 10_000;
+// A connection's prepared statements go with it, so it is worth keeping through a lull.
+const KEEP_IDLE_MS = 10 * 60_000;
 const POINT_TYPE_ID = 600;
 
 function parsePoint(text: string): Point {
@@ -25,7 +29,14 @@ export function openDatabase(url: string, log: FastifyBaseLogger): { db: Databas
   const pool = new pg.Pool({
     connectionString: url,
     max: POOL_SIZE,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    idleTimeoutMillis: KEEP_IDLE_MS,
+    connectionTimeoutMillis: TIMEOUT_MS,
+    query_timeout: TIMEOUT_MS,
+    statement_timeout: TIMEOUT_MS,
+    // Frees the locks of a server that vanished in the middle of a transaction.
+    idle_in_transaction_session_timeout: 3 * TIMEOUT_MS,
+    // Compiling a query, or starting workers for it, takes longer than any of ours runs.
+    options: '-c jit=off -c max_parallel_workers_per_gather=0',
     types,
   });
 

@@ -1,3 +1,4 @@
+import { constants as zlib } from 'node:zlib';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
@@ -9,10 +10,17 @@ import Fastify, {
   LogController,
 } from 'fastify';
 import { toRefusal } from './failures';
+import { describeForLog } from './logging';
 import { Refusal } from './refusal';
 import type { Settings } from './settings';
 
 const MAX_BODY_BYTES = 64 * 1024;
+// Twice what the app allows an upload.
+const RECEIVE_TIMEOUT_MS = 120_000;
+// Up to this size, compressing at once costs less than handing the work to another thread.
+const COMPRESS_AT_ONCE_BYTES = 128 * 1024;
+
+const STANDARD_HEADERS = { 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' };
 
 function refuse(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
   const refusal = toRefusal(error, request.log);
@@ -22,21 +30,30 @@ function refuse(error: unknown, request: FastifyRequest, reply: FastifyReply): v
 export async function createHttpApp(settings: Settings): Promise<FastifyInstance> {
   const app = Fastify({
     bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: RECEIVE_TIMEOUT_MS,
+    return503OnClosing: false,
     trustProxy: settings.TRUST_PROXY,
     frameworkErrors: refuse,
-    // Addresses hold positions, and a database error's details hold whole rows. Neither is logged.
+    // Addresses hold positions.
     logController: new LogController({ disableRequestLogging: true }),
-    logger: {
-      level: settings.LOG_LEVEL,
-      serializers: {
-        err: ({ name, message, code, stack = '' }) => ({ type: name, message, code, stack }),
-      },
-    },
+    logger: { level: settings.LOG_LEVEL, serializers: { err: describeForLog } },
   });
 
-  await app.register(helmet);
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(helmet, { global: false });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    zlibOptions: { level: zlib.Z_BEST_SPEED },
+    syncThreshold: COMPRESS_AT_ONCE_BYTES,
+    globalDecompression: false,
+  });
   await app.register(multipart, { limits: { fileSize: PHOTO_LIMITS.bytes, files: 1, parts: 4 } });
+
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(STANDARD_HEADERS);
+    done();
+  });
+  // Otherwise a request that is under way leaves its connection open, and the server waiting for it.
+  app.addHook('preClose', async () => void (app.server.keepAliveTimeout = 1));
 
   app.setErrorHandler(refuse);
   app.setNotFoundHandler((request, reply) => refuse(new Refusal('not_found'), request, reply));

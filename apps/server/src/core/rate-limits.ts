@@ -1,6 +1,7 @@
 import type { Rate } from '@hereabouts/contract';
 import { formatDistanceStrict } from 'date-fns';
-import { RateLimiterMemory, RateLimiterRes } from 'rate-limiter-flexible';
+import type { Redis } from 'ioredis';
+import { RateLimiterMemory, RateLimiterRedis, RateLimiterRes } from 'rate-limiter-flexible';
 import { Refusal } from './refusal';
 
 export interface RateLimits {
@@ -8,13 +9,22 @@ export interface RateLimits {
   spend: (name: string, caller: string, rate: Rate) => Promise<void>;
 }
 
-export function createRateLimits(): RateLimits {
-  const limiters = new Map<string, RateLimiterMemory>();
+type Limiter = RateLimiterMemory | RateLimiterRedis;
+
+/** With `redis`, all servers count together. While it is away, each counts for itself. */
+export function createRateLimits(redis?: Redis): RateLimits {
+  const limiters = new Map<string, Limiter>();
+
+  function createLimiter(name: string, { count, seconds }: Rate): Limiter {
+    const options = { keyPrefix: `rate:${name}`, points: count, duration: seconds };
+    const own = new RateLimiterMemory(options);
+    if (!redis) return own;
+    return new RateLimiterRedis({ ...options, storeClient: redis, insuranceLimiter: own });
+  }
 
   return {
-    async spend(name, caller, { count, seconds }) {
-      const limiter =
-        limiters.get(name) ?? new RateLimiterMemory({ points: count, duration: seconds });
+    async spend(name, caller, rate) {
+      const limiter = limiters.get(name) ?? createLimiter(name, rate);
       limiters.set(name, limiter);
 
       try {

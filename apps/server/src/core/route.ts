@@ -46,6 +46,7 @@ export function route<R extends Route>(
       return definition.reply ? reply.send(result) : reply.status(204).send();
     }
 
-    app.route({ method, url: path, handler });
+    // Only a page is shown by a browser, so only a page pays for the browser's security headers.
+    app.route({ method, url: path, handler, helmet: produces?.startsWith('text/html') && {} });
   };
 }

@@ -14,6 +14,7 @@ import { parseOrRefuse, Refusal } from './refusal';
 import { authorize, bearerToken, type Viewer } from './sessions';
 
 const MAX_PAYLOAD_BYTES = 64 * 1024;
+const MAX_WAITING_EVENTS = 500;
 
 interface SocketCall<Name extends ClientEventName> {
   viewer: Viewer;
@@ -59,7 +60,10 @@ export function createSocketServer(httpServer: HttpServer): SocketServer {
   });
 }
 
-export function acceptSockets(ctx: Context, events: SocketEvent[]): void {
+/** Serves sockets until the returned function is called, which first answers what is under way. */
+export function acceptSockets(ctx: Context, events: SocketEvent[]): () => Promise<void> {
+  const underWay = new Set<Promise<void>>();
+
   async function answer(socket: Socket, name: unknown, input: unknown): Promise<unknown> {
     try {
       const event = events.find((candidate) => candidate.name === name);
@@ -84,13 +88,36 @@ export function acceptSockets(ctx: Context, events: SocketEvent[]): void {
 
   ctx.io.on('connection', (socket) => {
     // One event at a time, so that a connection's messages are stored in the order it sent them.
-    let turn = Promise.resolve();
+    let lastTurn = Promise.resolve();
+    let waitingCount = 0;
+
     socket.onAny((name: unknown, ...args: unknown[]) => {
-      const ack = args.at(-1);
-      turn = turn.then(async () => {
+      const last = args.at(-1);
+      const ack = typeof last === 'function' ? last : undefined;
+      if (waitingCount >= MAX_WAITING_EVENTS) {
+        ack?.({ error: new Refusal('rate_limited').body });
+        return;
+      }
+
+      const turn = lastTurn.then(async () => {
         const reply = await answer(socket, name, args[0]);
-        if (typeof ack === 'function') ack(reply);
+        ack?.(reply);
+        waitingCount -= 1;
+        underWay.delete(turn);
       });
+      waitingCount += 1;
+      underWay.add(turn);
+      lastTurn = turn;
     });
   });
+
+  return async () => {
+    // A socket that came back to this server would keep it from ending.
+    ctx.io.engine.use((_request: unknown, _response: unknown, next: (error: Error) => void) =>
+      next(new Refusal('unavailable')),
+    );
+    await Promise.all(underWay);
+    // Closing the transports, unlike disconnecting the sockets, lets the apps reconnect by themselves.
+    ctx.io.engine.close();
+  };
 }

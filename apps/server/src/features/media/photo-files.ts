@@ -33,5 +33,9 @@ export async function writePhotoFiles(ctx: Context, id: string, files: PhotoFile
 }
 
 export function readPhotoFile(ctx: Context, id: string, size: PhotoSize): Promise<Buffer> {
-  return readFile(pathOf(ctx, id, size));
+  return readFile(pathOf(ctx, id, size)).catch((err: NodeJS.ErrnoException) => {
+    ctx.log.warn({ err }, 'A photo could not be read');
+    if (err.code === 'ENOENT') throw new Refusal('not_found');
+    throw new Refusal('photo_storage_unavailable', 'We couldn’t load the photo. Try again.');
+  });
 }
