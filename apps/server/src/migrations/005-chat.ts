@@ -30,6 +30,7 @@ export const chat = `
     client_id text not null,
     text text check (char_length(text) <= 2000),
     photo_url text,
+    photo_aspect real,
     reply_to_id uuid references messages on delete set null,
     reply_preview text check (char_length(reply_preview) <= 120),
     created_at timestamptz not null,

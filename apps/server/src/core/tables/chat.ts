@@ -27,6 +27,7 @@ export interface ChatTables {
     clientId: string;
     text: string | null;
     photoUrl: string | null;
+    photoAspect: number | null;
     replyToId: string | null;
     replyPreview: string | null;
     createdAt: Date;

@@ -1,0 +1,37 @@
+import { api } from '@hereabouts/contract';
+
+/** An event that the first member hosts and the others have joined. */
+export async function eventWith(host, ...guests) {
+  const event = await host.createEvent();
+  for (const guest of guests) await guest.join(event);
+  return event;
+}
+
+export function range(first, last) {
+  return Array.from({ length: last - first + 1 }, (_, index) => first + index);
+}
+
+/** Sends "Message 1", "Message 2" and so on, and returns them. */
+export function sendNumbered(member, chat, first, last) {
+  return Promise.all(range(first, last).map((number) => member.send(chat, `Message ${number}`)));
+}
+
+export function pageOf(member, chat, query = {}) {
+  return member.call(api.getMessages, { params: { id: chat }, query });
+}
+
+export async function historyOf(member, chat) {
+  return (await pageOf(member, chat)).messages;
+}
+
+export async function textsSeenBy(member, chat) {
+  return (await historyOf(member, chat)).map(({ text }) => text);
+}
+
+export async function chatsOf(member) {
+  return (await member.call(api.getConversations)).conversations;
+}
+
+export function deleteMessage(member, { id }) {
+  return member.call(api.deleteMessage, { params: { id } });
+}
