@@ -24,6 +24,8 @@ export const members = `
     check (deleted_at is not null or (birth_date is not null and city is not null))
   );
   create index on users (id) where suspended;
+  create index on users (id) where under_review;
+  create index on users (boosted_until) where boosted_until is not null;
 
   create table subscriptions (
     id text primary key,

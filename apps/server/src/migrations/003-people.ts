@@ -1,9 +1,13 @@
 export const people = `
-  -- Narrow on purpose: it is rewritten every few minutes for each active member.
+  -- Narrow on purpose: it is rewritten every few minutes for each active member, and People
+  -- scans a whole city of it. The last three columns are copies, so that the scan needs no join.
   create table presence (
     user_id uuid primary key references users on delete cascade,
     position point not null,
-    active_at timestamptz not null
+    active_at timestamptz not null,
+    birth_date date not null,
+    sleep_mode boolean not null,
+    interests text[] not null
   );
   create index on presence using gist (position);
 
@@ -18,6 +22,7 @@ export const people = `
   );
   create index on friend_links (requester_id, created_at);
   create index on friend_links (addressee_id);
+  create unique index on friend_links (requester_id, addressee_id) where state = 'pending';
 
   create table friendships (
     user_id uuid not null references users on delete cascade,

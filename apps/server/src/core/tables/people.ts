@@ -1,8 +1,15 @@
-import type { Point } from '@hereabouts/contract';
+import type { Category, Point } from '@hereabouts/contract';
 import type { Generated } from 'kysely';
 
 export interface PeopleTables {
-  presence: { userId: string; position: Point; activeAt: Date };
+  presence: {
+    userId: string;
+    position: Point;
+    activeAt: Date;
+    birthDate: string;
+    sleepMode: boolean;
+    interests: Category[];
+  };
   friendLinks: {
     id: Generated<string>;
     requesterId: string;

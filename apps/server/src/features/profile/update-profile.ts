@@ -5,6 +5,7 @@ import type { Viewer } from '../../core/sessions';
 import { attachPhotos, deletePhotos } from '../media/photos';
 import { requireCity } from '../places/cities';
 import { readMe } from './me';
+import { copyProfileToPresence } from './position';
 
 export function updateProfile(ctx: Context, viewer: Viewer, changes: ProfileChanges): Promise<Me> {
   const { id, accountId } = viewer;
@@ -29,6 +30,7 @@ export function updateProfile(ctx: Context, viewer: Viewer, changes: ProfileChan
       .set({ ...fields, photoUrls, city })
       .where('id', '=', id)
       .execute();
+    await copyProfileToPresence(tx, id);
 
     emitToMembers(tx, [id], 'me:update', {});
     return readMe(tx, accountId);

@@ -1,0 +1,64 @@
+import {
+  ageAt,
+  type Category,
+  PEOPLE_LIMITS,
+  type PeoplePage,
+  type PeopleQuery,
+  type Person,
+  roundedDistanceKm,
+} from '@hereabouts/contract';
+import { sql } from 'kysely';
+import type { Context } from '../../core/context';
+import type { Viewer } from '../../core/sessions';
+import { isAnyOf } from '../../core/sql';
+import { mutualFriendCount } from '../access/friends';
+import { memberJson } from '../access/members';
+import { isBoosted, rankPeople } from './ranking';
+
+const { pageSize, freeRows, lockedCount } = PEOPLE_LIMITS;
+
+async function readPeople(ctx: Context, viewer: Viewer, userIds: string[]): Promise<Person[]> {
+  const now = ctx.now();
+  const rows = await ctx.db
+    .selectFrom('users')
+    .innerJoin('presence', 'presence.userId', 'users.id')
+    .select(['presence.birthDate', 'presence.position', 'users.interests', 'users.hideDistance'])
+    .select([
+      memberJson('users').as('member'),
+      mutualFriendCount(viewer.id, 'users.id').as('mutualFriendCount'),
+      sql<boolean>`${isBoosted(now)} is true`.as('boosted'),
+      sql<Category[]>`(select interests from users where id = ${viewer.id})`.as('ownInterests'),
+    ])
+    .where(isAnyOf('users.id', userIds))
+    .orderBy(sql`array_position(${userIds}::uuid[], users.id)`)
+    .execute();
+
+  return rows.map((row) => ({
+    ...row.member,
+    age: ageAt(row.birthDate, now),
+    distanceKm: row.hideDistance ? null : roundedDistanceKm(viewer.position, row.position),
+    sharedInterests: row.interests.filter((interest) => row.ownInterests.includes(interest)),
+    mutualFriendCount: row.mutualFriendCount,
+    boosted: row.boosted,
+  }));
+}
+
+export async function listPeople(
+  ctx: Context,
+  viewer: Viewer,
+  query: PeopleQuery,
+): Promise<PeoplePage> {
+  const page = { people: [], lockedCount: 0, nextOffset: null, needsLocation: !viewer.position };
+  if (!viewer.position) return page;
+  const search = { ...query, viewerId: viewer.id, centre: viewer.position };
+
+  if (viewer.isPremium) {
+    const ids = await rankPeople(ctx, { ...search, limit: pageSize + 1 });
+    const people = await readPeople(ctx, viewer, ids.slice(0, pageSize));
+    return { ...page, people, nextOffset: ids.length > pageSize ? query.offset + pageSize : null };
+  }
+
+  const ids = await rankPeople(ctx, { ...search, offset: 0, limit: freeRows + lockedCount });
+  const people = await readPeople(ctx, viewer, ids.slice(0, freeRows));
+  return { ...page, people, lockedCount: Math.max(0, ids.length - freeRows) };
+}

@@ -1,0 +1,73 @@
+import { PEOPLE_LIMITS, type Visit, type VisitorsPage } from '@hereabouts/contract';
+import { subHours } from 'date-fns';
+import { type SelectQueryBuilder, sql } from 'kysely';
+import type { Context } from '../../core/context';
+import type { Job } from '../../core/jobs';
+import type { Viewer } from '../../core/sessions';
+import type { Tables } from '../../core/tables';
+import { canSeeMember, memberJson } from '../access/members';
+
+const { pageSize, visitDays } = PEOPLE_LIMITS;
+
+export async function recordVisit(ctx: Context, visitor: Viewer, visitedId: string): Promise<void> {
+  if (visitedId === visitor.id) return;
+  const now = ctx.now();
+  await sql`
+    insert into profile_visits (visitor_id, visited_id, day, visited_at)
+    select id, ${visitedId}, ${now.toISOString()}, ${now} from users
+    where id = ${visitor.id} and not (sleep_mode and ${visitor.isPremium})
+    on conflict (visited_id, day, visitor_id) do update set visited_at = excluded.visited_at
+  `.execute(ctx.db);
+}
+
+function visitsTo(
+  ctx: Context,
+  viewerId: string,
+  days: number,
+): SelectQueryBuilder<Tables, 'profileVisits', object> {
+  return ctx.db
+    .selectFrom('profileVisits')
+    .where('visitedId', '=', viewerId)
+    .where('visitedAt', '>', subHours(ctx.now(), days * 24))
+    .where(canSeeMember(viewerId, 'profileVisits.visitorId'));
+}
+
+async function readVisits(ctx: Context, viewerId: string, offset: number): Promise<Visit[]> {
+  const rows = await visitsTo(ctx, viewerId, visitDays)
+    .innerJoin('users', 'users.id', 'visitorId')
+    .select([memberJson('users').as('member'), 'visitedAt'])
+    .orderBy('visitedAt', 'desc')
+    .orderBy('visitorId')
+    .offset(offset)
+    .limit(pageSize + 1)
+    .execute();
+  return rows.map(({ member, visitedAt }) => ({ member, visitedAt: visitedAt.toISOString() }));
+}
+
+export async function listVisitors(
+  ctx: Context,
+  viewer: Viewer,
+  offset: number,
+): Promise<VisitorsPage> {
+  const { weekCount } = await visitsTo(ctx, viewer.id, 7)
+    .select((eb) => eb.fn.count<number>('visitorId').distinct().as('weekCount'))
+    .executeTakeFirstOrThrow();
+  const visits = viewer.isPremium ? await readVisits(ctx, viewer.id, offset) : [];
+
+  return {
+    visitors: visits.slice(0, pageSize),
+    weekCount,
+    nextOffset: visits.length > pageSize ? offset + pageSize : null,
+  };
+}
+
+export const forgetOldVisits: Job<void> = {
+  name: 'forget-old-visits',
+  schedule: '10 4 * * *',
+  async run(ctx) {
+    await ctx.db
+      .deleteFrom('profileVisits')
+      .where('visitedAt', '<=', subHours(ctx.now(), visitDays * 24))
+      .execute();
+  },
+};
