@@ -4,6 +4,7 @@ import { emitToMembers } from '../../core/live';
 import type { Viewer } from '../../core/sessions';
 import { attachPhotos, deletePhotos } from '../media/photos';
 import { requireCity } from '../places/cities';
+import { resetVerification } from '../verification/reset';
 import { readMe } from './me';
 import { copyProfileToPresence } from './position';
 
@@ -31,6 +32,7 @@ export function updateProfile(ctx: Context, viewer: Viewer, changes: ProfileChan
       .where('id', '=', id)
       .execute();
     await copyProfileToPresence(tx, id);
+    if (photoUrls[0] !== before.photoUrls[0]) await resetVerification(tx, id);
 
     emitToMembers(tx, [id], 'me:update', {});
     return readMe(tx, accountId);
