@@ -1,22 +1,25 @@
-import { readFileSync } from 'node:fs';
-import { type City, haversineKm, type Point } from '@hereabouts/contract';
+import type { City, Point } from '@hereabouts/contract';
 import { invalidField } from '../../core/refusal';
+import { around, distanceToEdge, nearestFirst } from './nearest';
+import { findByName } from './search';
+import { allEntries, type Entry, toCity } from './table';
 
-const MAX_RESULTS = 8;
-
-/** Largest first. */
-const cities: City[] = JSON.parse(
-  readFileSync(new URL('../../../data/cities.json', import.meta.url), 'utf8'),
-);
-
-export function requireCity(cityId: string): City {
-  const city = cities.find(({ id }) => id === cityId);
-  if (!city) throw invalidField('cityId', 'Choose your city from the list');
-  return city;
+function isCity({ kind }: Entry): boolean {
+  return kind === 'city';
 }
 
-export function searchCities(text: string, near: Point | undefined): City[] {
-  const matches = cities.filter(({ name }) => name.toLowerCase().startsWith(text.toLowerCase()));
-  if (near) matches.sort((a, b) => haversineKm(near, a.location) - haversineKm(near, b.location));
-  return matches.slice(0, MAX_RESULTS);
+export function requireCity(cityId: string): City {
+  const entry = allEntries().find(({ id }) => id === cityId);
+  if (!entry || !isCity(entry)) throw invalidField('cityId', 'Choose your city from the list');
+  return toCity(entry);
+}
+
+function citiesNearest(point: Point): Entry[] {
+  const nearby = around(point, allEntries()).filter(isCity);
+  const cities = nearby.length > 0 ? nearby : allEntries().filter(isCity);
+  return nearestFirst(cities, (city) => distanceToEdge(point, city));
+}
+
+export function findCities(text: string, near: Point | undefined): Entry[] {
+  return near && !text ? citiesNearest(near) : findByName(text, near).filter(isCity);
 }
