@@ -2,15 +2,21 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { createApp } from './src/app';
 import { nativeAdapters } from './src/device/native';
+import { appleSignIn } from './src/device/native/apple-sign-in';
+import { createGoogleSignIn } from './src/device/native/google-sign-in';
 import { createNativeMaps } from './src/device/native/maps';
-import { createNativeSocialSignIn } from './src/device/native/social-sign-in';
+
+const { serverUrl, googleClientIds } = Constants.expoConfig?.extra ?? {};
 
 registerRootComponent(
   createApp({
-    serverUrl: Constants.expoConfig?.extra?.serverUrl,
+    serverUrl,
     ...nativeAdapters,
     maps: createNativeMaps('google'),
-    socialSignIn: createNativeSocialSignIn(),
+    socialSignIn: {
+      apple: appleSignIn,
+      google: googleClientIds ? createGoogleSignIn(googleClientIds) : null,
+    },
     billing: null,
     push: null,
   }),

@@ -1,1 +1,7 @@
-export type Push = object;
+import type { Notice, PushTarget } from '@hereabouts/contract';
+
+export interface Push {
+  /** The token that the server needs to reach this phone. It may differ from one call to the next. */
+  register: () => Promise<PushTarget>;
+  onReceive: (listener: (notice: Notice) => void) => () => void;
+}

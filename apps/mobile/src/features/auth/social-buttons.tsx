@@ -1,5 +1,55 @@
+import { api } from '@hereabouts/contract';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { Button } from '../../components/button';
+import { call } from '../../core/http';
+import { outside } from '../../core/outside';
+import { queryFor } from '../../core/queries';
+import { startSession } from '../../core/session';
+import type { AppleSignIn, GoogleSignIn } from '../../device/social-sign-in';
 
+async function signInWithApple(apple: AppleSignIn): Promise<void> {
+  const body = await apple.signIn();
+  if (body !== 'cancelled') await startSession(await call(api.signInWithApple, { body }));
+}
+
+async function signInWithGoogle(google: GoogleSignIn): Promise<void> {
+  const body = await google.signIn();
+  if (body !== 'cancelled') await startSession(await call(api.signInWithGoogle, { body }));
+}
+
+/** A provider is offered only when both this build and the server are set up for it. */
 export function SocialButtons(): ReactNode {
-  return null;
+  const { apple, google } = outside().socialSignIn;
+  const { data: onServer } = useQuery(queryFor(api.getSignInProviders));
+  const withApple = useMutation({ mutationFn: signInWithApple });
+  const withGoogle = useMutation({ mutationFn: signInWithGoogle });
+
+  return (
+    <>
+      {apple &&
+        onServer?.apple &&
+        // Apple's own button has no busy or disabled look.
+        (withApple.isPending || withGoogle.isPending ? (
+          <Button
+            icon="logo-apple"
+            label="Continue with Apple"
+            busy={withApple.isPending}
+            disabled
+          />
+        ) : (
+          <apple.Button onPress={() => withApple.mutate(apple)} />
+        ))}
+      {google && onServer?.google && (
+        <Button
+          kind="secondary"
+          icon="logo-google"
+          label="Continue with Google"
+          busy={withGoogle.isPending}
+          disabled={withApple.isPending}
+          onPress={() => withGoogle.mutate(google)}
+        />
+      )}
+    </>
+  );
 }

@@ -1,5 +1,0 @@
-import type { SocialSignIn } from '../social-sign-in';
-
-export function createNativeSocialSignIn(): SocialSignIn {
-  return {};
-}
