@@ -25,7 +25,7 @@ const caseSchema = reportTargetSchema.extend({
   hiddenFromPeople: z.boolean(),
   evidence: evidenceSchema,
   reportCount: z.number().int(),
-  /** The latest few, newest first. */
+  /** Up to twenty, newest first. Those with a note are the last to be left out. */
   reports: z.array(
     z.object({
       id: idSchema,

@@ -3,13 +3,14 @@ import { meSchema } from './me';
 import { photoUrlSchema } from './media';
 import type { ErrorKinds, Routes } from './route';
 
+/** A sign with one hand, since the other holds the phone, and a face to make. */
 export const poseCodeSchema = z.enum([
-  'thumbs_up',
-  'peace_sign',
-  'open_hand',
-  'point_up',
-  'three_fingers',
-  'fist',
+  'wave_smile',
+  'wave_oh',
+  'point_smile',
+  'point_oh',
+  'ring_smile',
+  'ring_oh',
 ]);
 export type PoseCode = z.infer<typeof poseCodeSchema>;
 

@@ -1,0 +1,62 @@
+import type { api, ReplyOf } from '@hereabouts/contract';
+import { type Context, inTransaction } from '../../core/context';
+import { emitToMembers } from '../../core/live';
+import { Refusal } from '../../core/refusal';
+import { memberJson } from '../access/members';
+import { endFriendship } from '../friends/end-friendships';
+import { releaseSeats } from '../joining/release-seats';
+
+export async function block(ctx: Context, blockerId: string, blockedId: string): Promise<void> {
+  if (blockedId === blockerId) throw new Refusal('not_yourself');
+  // Being blocked does not keep a member from blocking back, so visibility is not asked here.
+  await ctx.db
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', blockedId)
+    .executeTakeFirstOrThrow(() => new Refusal('not_found'));
+
+  await inTransaction(ctx, async (tx) => {
+    const { numInsertedOrUpdatedRows: isNew } = await tx.db
+      .insertInto('blocks')
+      .values({ blockerId, blockedId, createdAt: tx.now() })
+      .onConflict((conflict) => conflict.doNothing())
+      .executeTakeFirst();
+    if (!isNew) return;
+
+    await releaseSeats(tx, blockerId, { hostId: blockedId });
+    await releaseSeats(tx, blockedId, { hostId: blockerId });
+    await endFriendship(tx, blockerId, blockedId);
+    emitToMembers(tx, [blockerId, blockedId], 'visibility:update', {});
+  });
+}
+
+export async function unblock(ctx: Context, blockerId: string, blockedId: string): Promise<void> {
+  const { numDeletedRows } = await ctx.db
+    .deleteFrom('blocks')
+    .where('blockerId', '=', blockerId)
+    .where('blockedId', '=', blockedId)
+    .executeTakeFirst();
+  if (numDeletedRows) emitToMembers(ctx, [blockerId, blockedId], 'visibility:update', {});
+}
+
+export async function listBlocked(
+  ctx: Context,
+  blockerId: string,
+): Promise<ReplyOf<typeof api.listBlocked>> {
+  const rows = await ctx.db
+    .selectFrom('blocks')
+    .innerJoin('users', 'users.id', 'blocks.blockedId')
+    .select([memberJson('users').as('member'), 'blocks.createdAt'])
+    .where('blockerId', '=', blockerId)
+    .where('users.deletedAt', 'is', null)
+    .orderBy('blocks.createdAt', 'desc')
+    .execute();
+
+  return {
+    // The block hides their photos too.
+    blocked: rows.map(({ member, createdAt }) => ({
+      member: { ...member, photoUrl: null },
+      blockedAt: createdAt.toISOString(),
+    })),
+  };
+}
