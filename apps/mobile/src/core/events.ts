@@ -2,7 +2,8 @@ import { api, type EventView } from '@hereabouts/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { tell, useIsLive } from './live';
-import { queryClient, queryFor, refreshKey } from './queries';
+import { goTo } from './navigate';
+import { queryClient, queryFor, refresh, refreshKey } from './queries';
 import { onServerEvent } from './socket';
 
 const GATHER_UPDATES_MS = 250;
@@ -38,6 +39,13 @@ export async function storeEvent(event: EventView): Promise<void> {
   // A read that began before the write would put the old state back.
   await queryClient.cancelQueries({ queryKey });
   queryClient.setQueryData(queryKey, event);
+  void refresh(api.getPlans);
+}
+
+/** Opens an event that a list already holds, so that it shows at once, and offline too. */
+export function openEvent(event: EventView): void {
+  queryClient.setQueryData(queryFor(api.getEvent, { params: { id: event.id } }).queryKey, event);
+  goTo('Event', { eventId: event.id });
 }
 
 export function refreshEvent(id: string): Promise<void> {

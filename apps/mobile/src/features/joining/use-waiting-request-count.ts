@@ -1,3 +1,5 @@
+import { usePlans } from '../../core/plans';
+
 export function useWaitingRequestCount(): number {
-  return 0;
+  return usePlans('upcoming').data?.pages[0]?.waitingRequestCount ?? 0;
 }

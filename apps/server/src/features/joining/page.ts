@@ -1,5 +1,5 @@
 import { JOINING_LIMITS } from '@hereabouts/contract';
-import type { SelectQueryBuilder, Simplify } from 'kysely';
+import { type SelectQueryBuilder, type Simplify, sql } from 'kysely';
 
 const { pageSize } = JOINING_LIMITS;
 
@@ -10,7 +10,7 @@ export async function readPage<Tables, Name extends keyof Tables, Row>(
 ): Promise<{ rows: Simplify<Row>[]; nextOffset: number | null }> {
   const rows = await query
     .offset(offset)
-    .limit(pageSize + 1)
+    .limit(sql.lit(pageSize + 1))
     .execute();
   return {
     rows: rows.slice(0, pageSize),

@@ -1,0 +1,61 @@
+import type { EventView } from '@hereabouts/contract';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AvatarStack } from '../../components/avatar';
+import { Card, SectionTitle } from '../../components/card';
+import { Chevron, rowStyles } from '../../components/row';
+import { Text } from '../../components/text';
+import { goTo } from '../../core/navigate';
+import { space } from '../../core/theme';
+import { NoteBubble } from './note-bubble';
+import { SeatSummary } from './seat-meter';
+import { describeFriendsGoing, describeSeatsLeft, isNearlyFull, speakSeats } from './words';
+
+function GuestsCard({ event }: { event: EventView }): ReactNode {
+  const caption = describeFriendsGoing(event.friendsGoing) ?? 'See the guest list';
+
+  return (
+    <Card
+      aria-label={`${speakSeats(event)}. ${caption}`}
+      onPress={() => goTo('Guests', { eventId: event.id })}
+    >
+      <SeatSummary event={event}>
+        <AvatarStack members={event.participants} size={32} />
+      </SeatSummary>
+      <View style={styles.caption}>
+        <Text variant="small" tone="muted" style={rowStyles.words}>
+          {caption}
+        </Text>
+        {isNearlyFull(event) && (
+          <Text variant="label" tone="waiting">
+            {describeSeatsLeft(event)}
+          </Text>
+        )}
+        <Chevron />
+      </View>
+    </Card>
+  );
+}
+
+/** Who is going. An outsider to a private event gets only the seats, and their own note. */
+export function Attendance({ event }: { event: EventView }): ReactNode {
+  if (!event.detailsHidden) return <GuestsCard event={event} />;
+
+  return (
+    <>
+      <Card>
+        <SeatSummary event={event} />
+      </Card>
+      {event.requestNote && (
+        <Card>
+          <SectionTitle>Your note</SectionTitle>
+          <NoteBubble note={event.requestNote} />
+        </Card>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+});

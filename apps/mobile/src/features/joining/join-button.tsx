@@ -1,0 +1,55 @@
+import { api, type EventView, isFull } from '@hereabouts/contract';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { Button } from '../../components/button';
+import { Text } from '../../components/text';
+import { describeError, hasCode } from '../../core/failure';
+import { call } from '../../core/http';
+import { useIsOnline } from '../../core/online';
+import { changeEvent } from './change-event';
+import { useOnChange } from './use-on-change';
+
+function describeFailure(error: Error): string {
+  return hasCode(error, 'event_full') ? 'Someone just took the last seat.' : describeError(error);
+}
+
+function describeObstacle(hasSeat: boolean, isOnline: boolean): string | null {
+  if (!hasSeat) return 'You can join as soon as a seat opens.';
+  return isOnline ? null : 'You’re offline. Connect to join.';
+}
+
+/** One tap, with no question. Nothing is claimed until the server agrees. */
+export function JoinButton({ event }: { event: EventView }): ReactNode {
+  const { id } = event;
+  const isOnline = useIsOnline();
+  const hasSeat = !isFull(event);
+  const { mutate, isPending, error, reset } = useMutation({
+    mutationFn: () => changeEvent(id, call(api.joinEvent, { params: { id } })),
+    // Said beside the button. If the join landed after all, both are gone by then.
+    onError: () => undefined,
+  });
+
+  const failure = error && describeFailure(error);
+  useOnChange(failure, () => failure && AccessibilityInfo.announceForAccessibility(failure));
+  useOnChange(hasSeat && isOnline, (wasOpen) => !wasOpen && error && reset());
+
+  const hint = (isOnline && failure) || describeObstacle(hasSeat, isOnline);
+  const invitation = event.visibility === 'private' ? 'Request to join' : 'Join';
+
+  return (
+    <>
+      {hint && (
+        <Text variant="small" tone={hint === failure ? 'waiting' : 'muted'} centered>
+          {hint}
+        </Text>
+      )}
+      <Button
+        label={hasSeat ? invitation : 'Full'}
+        busy={isPending}
+        disabled={!hasSeat || !isOnline}
+        onPress={() => mutate()}
+      />
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import type { EventView } from '@hereabouts/contract';
+import { describeDay } from '../../core/event-times';
+import { HAPPENING_NOW, isHappening } from '../../core/happening';
+import type { Tone } from '../../core/theme';
+import { counted, dotted } from '../../core/words';
+import { standingOf } from './standing';
+
+/** A day's heading, or an event under it. */
+export type PlanRow = string | EventView;
+
+export function toPlanRows(events: EventView[], now: Date): PlanRow[] {
+  const days = new Map<string, EventView[]>();
+  for (const event of events) {
+    const day = isHappening(event, now) ? HAPPENING_NOW : describeDay(event.startAt, now);
+    days.set(day, [...(days.get(day) ?? []), event]);
+  }
+  return [...days].flatMap(([day, plans]) => [day, ...plans]);
+}
+
+/** "Going", or "Hosting · 2 requests". */
+export function planStateOf(event: EventView): { label: string; tone: Tone } | null {
+  const standing = standingOf(event);
+  const requests = event.pendingRequestCount > 0 && counted(event.pendingRequestCount, 'request');
+  return standing && { label: dotted(standing.shortLabel, requests), tone: standing.tone };
+}

@@ -1,0 +1,67 @@
+import { api, type EventView } from '@hereabouts/contract';
+import { type ReactNode, useState } from 'react';
+import { EmptyState } from '../../components/empty-state';
+import { useEventUpdates } from '../../core/events';
+import { usePages } from '../../core/pages';
+import { queryFor, refresh } from '../../core/queries';
+import { useNow } from '../../core/use-now';
+import { CapacityCard } from './capacity-card';
+import { PagedList } from './paged-list';
+import { RequestCard } from './request-card';
+import { type RequestRow, toRequestRows } from './request-rows';
+
+interface Props {
+  event: EventView;
+  onShare: () => void;
+}
+
+function NoRequests({ event, onShare }: Props): ReactNode {
+  if (event.status !== 'scheduled') {
+    return <EmptyState icon="flag" title="This event takes no more requests" />;
+  }
+  return (
+    <EmptyState
+      icon="hand-left"
+      title="No one is waiting"
+      body={
+        event.visibility === 'private'
+          ? 'Requests show up here the moment someone asks to join.'
+          : 'This event is public, so people join without asking.'
+      }
+      action={{ label: 'Share event', onPress: onShare }}
+    />
+  );
+}
+
+export function RequestList({ event, onShare }: Props): ReactNode {
+  const { id } = event;
+  const now = useNow();
+  const [answered, setAnswered] = useState<RequestRow[]>([]);
+  const query = usePages((offset) =>
+    queryFor(api.getJoinRequests, { params: { id }, query: { offset } }),
+  );
+  useEventUpdates((eventIds) => eventIds.includes(id) && refresh(api.getJoinRequests));
+
+  return (
+    <PagedList
+      query={query}
+      toRows={(pages) =>
+        toRequestRows(
+          pages.flatMap((page) => page.requests),
+          answered,
+        )
+      }
+      keyExtractor={({ member }) => member.id}
+      ListHeaderComponent={<CapacityCard event={event} />}
+      empty={<NoRequests event={event} onShare={onShare} />}
+      renderItem={({ item }) => (
+        <RequestCard
+          event={event}
+          request={item}
+          now={now}
+          onAnswered={(answer) => setAnswered((rows) => [...rows, { ...item, answer }])}
+        />
+      )}
+    />
+  );
+}
