@@ -6,18 +6,29 @@ import { useConnection } from '../../core/online';
 import { outside } from '../../core/outside';
 import { showToast } from '../../core/toast';
 
-// A notice can come twice, over the socket and by push. Whichever is first shows it.
-const ECHO_MS = 60_000;
+// How long a push may trail the same notice on the socket.
+const ECHO_MS = 10 * 60_000;
 
-const shownLately = createMemberStore<{ notices: { text: string; at: number }[] }>({ notices: [] });
+interface Showing {
+  form: 'toast' | 'banner';
+  text: string;
+  at: number;
+}
 
-function showOnce({ title, body, path }: Notice, show: () => void): void {
+const history = createMemberStore<{ showings: Showing[] }>({ showings: [] });
+
+/** A notice can come twice, over the socket and by push. Whichever is first shows it. */
+function showOnce({ title, body, path }: Notice, form: Showing['form'], show: () => void): void {
   const text = [title, body, path].join('\n');
-  const lately = shownLately.getState().notices.filter(({ at }) => Date.now() - at < ECHO_MS);
-  if (lately.some((shown) => shown.text === text)) return;
+  const recent = history.getState().showings.filter(({ at }) => Date.now() - at < ECHO_MS);
+  const twin = recent.find((showing) => showing.text === text && showing.form !== form);
 
-  shownLately.setState({ notices: [...lately, { text, at: Date.now() }] });
-  show();
+  if (twin) {
+    history.setState({ showings: recent.filter((showing) => showing !== twin) });
+  } else {
+    history.setState({ showings: [...recent, { form, text, at: Date.now() }] });
+    show();
+  }
 }
 
 function isForOpenRoom({ path }: Notice): boolean {
@@ -33,9 +44,12 @@ export function showAsToast(notice: Notice): void {
   // In the background no one would see it, and it would silence the push.
   if (!useConnection.getState().isForeground || isForOpenRoom(notice)) return;
   const { title, body, path } = notice;
-  showOnce(notice, () => showToast({ kind: 'notice', title, body, onPress: () => openPath(path) }));
+  showOnce(notice, 'toast', () =>
+    showToast({ kind: 'notice', title, body, onPress: () => openPath(path) }),
+  );
 }
 
 export function showAsBanner(notice: Notice): void {
-  if (!isForOpenRoom(notice)) showOnce(notice, () => outside().notifications.show(notice));
+  if (isForOpenRoom(notice)) return;
+  showOnce(notice, 'banner', () => outside().notifications.show(notice));
 }
