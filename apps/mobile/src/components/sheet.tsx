@@ -13,6 +13,8 @@ import { motionMs, radius, space, themedStyles } from '../core/theme';
 import { useAndroidBack } from '../core/use-android-back';
 import { Text } from './text';
 
+const DRAG_SLACK: [number, number] = [-8, 8];
+
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   return (
     <BottomSheetBackdrop
@@ -56,6 +58,9 @@ export function Sheet({ title, tall, onClose, children }: Props): ReactNode {
           // Otherwise iOS reads the whole sheet as one element and hides what is in it.
           accessible={false}
           enablePanDownToClose
+          // A sideways drag is left to a slider inside, which Android's sheet would take from it.
+          activeOffsetY={DRAG_SLACK}
+          failOffsetX={DRAG_SLACK}
           enableDynamicSizing={!tall}
           snapPoints={tall ? ['100%'] : undefined}
           topInset={top + space.xl}
