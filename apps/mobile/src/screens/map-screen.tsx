@@ -1,6 +1,92 @@
-import type { ReactNode } from 'react';
-import { TabScreen } from '../components/screen';
+import type { Point } from '@hereabouts/contract';
+import { selectionAsync } from 'expo-haptics';
+import { type ReactNode, useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+import { OfflineBanner } from '../components/banner';
+import { goTo } from '../core/navigate';
+import { outside } from '../core/outside';
+import { cameraOn } from '../core/place-camera';
+import { usePosition } from '../core/position';
+import { EventPreview } from '../features/joining/event-preview';
+import { EventsHere } from '../features/map/events-here';
+import { FilterChips } from '../features/map/filter-chips';
+import { isFiltering, NO_FILTERS, STARTING_FILTERS } from '../features/map/filters';
+import { whatIsHere } from '../features/map/here';
+import { useHereSheetReach } from '../features/map/here-sheet';
+import { LocationBanner } from '../features/map/location-banner';
+import { MapButtons } from '../features/map/map-buttons';
+import { MapSearch, useSearchReach } from '../features/map/map-search';
+import { Markers } from '../features/map/markers';
+import { PreviewSheet } from '../features/map/preview-sheet';
+import { useCamera } from '../features/map/use-camera';
+import { useMapContent } from '../features/map/use-map-content';
 
 export function MapScreen(): ReactNode {
-  return <TabScreen title="Map">{null}</TabScreen>;
+  const { maps } = outside();
+  const { mapRef, initialCamera, viewport, area, onSettle, moveTo, fit, lift, findMe } =
+    useCamera();
+  const [filters, setFilters] = useState(STARTING_FILTERS);
+  const { content, query } = useMapContent(area, filters);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const ownPosition = usePosition(({ point }) => point);
+  const cardTop = useSharedValue(Infinity);
+  const padding = { top: useSearchReach(), bottom: useHereSheetReach() };
+  const { centre, zoom } = viewport ?? initialCamera;
+
+  const select = useCallback(
+    (eventId: string, point: Point) => {
+      void selectionAsync();
+      setSelectedId(eventId);
+      lift(point);
+    },
+    [lift],
+  );
+  const deselect = (): void => setSelectedId(null);
+  const create = (): void => goTo('CreateEvent', { near: centre });
+
+  return (
+    <View style={styles.screen}>
+      <maps.Map
+        ref={mapRef}
+        initialCamera={initialCamera}
+        padding={padding}
+        ownPosition={ownPosition}
+        onSettle={onSettle}
+        onPress={deselect}
+      >
+        {area && (
+          <Markers
+            content={content}
+            bounds={area.bounds}
+            zoom={zoom}
+            selectedId={selectedId}
+            onPinPress={select}
+            onClusterPress={fit}
+          />
+        )}
+      </maps.Map>
+      <MapButtons bottom={padding.bottom} cardTop={cardTop} onLocate={findMe} onCreate={create} />
+      {selectedId ? (
+        <PreviewSheet top={cardTop} onClose={deselect}>
+          <EventPreview key={selectedId} eventId={selectedId} />
+        </PreviewSheet>
+      ) : (
+        <EventsHere
+          here={whatIsHere(content, viewport?.bounds)}
+          query={query}
+          onClearFilters={isFiltering(filters) ? () => setFilters(NO_FILTERS) : null}
+          onCreate={create}
+          onZoomTo={fit}
+        />
+      )}
+      <MapSearch near={centre} onChoose={(place) => moveTo(cameraOn(place))}>
+        <FilterChips filters={filters} onChange={setFilters} />
+        <OfflineBanner />
+        <LocationBanner onTurnOn={findMe} />
+      </MapSearch>
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ screen: { flex: 1, overflow: 'hidden' } });

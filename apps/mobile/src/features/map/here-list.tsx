@@ -1,0 +1,58 @@
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import type { Bounds, MapEvent } from '@hereabouts/contract';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Banner } from '../../components/banner';
+import { EventRow } from '../../components/event-row';
+import { useTabBarReach } from '../../components/screen';
+import { describeStart } from '../../core/event-times';
+import { goTo } from '../../core/navigate';
+import { space } from '../../core/theme';
+import { useNow } from '../../core/use-now';
+import { describeDistance, dotted } from '../../core/words';
+import type { Here } from './here';
+
+function HereRow({ event, now }: { event: MapEvent; now: Date }): ReactNode {
+  const { id, title, category, startAt, distanceKm, isGoing } = event;
+  const time = new Date(startAt) <= now ? 'Happening now' : describeStart(event, now);
+
+  return (
+    <EventRow
+      category={category}
+      title={title}
+      caption={dotted(time, distanceKm !== null && describeDistance(distanceKm))}
+      state={isGoing ? { label: 'Going', tone: 'going' } : null}
+      onPress={() => goTo('Event', { eventId: id })}
+    />
+  );
+}
+
+interface Props {
+  here: Here;
+  onZoomTo: (bounds: Bounds) => void;
+}
+
+export function HereList({ here: { events, busiest }, onZoomTo }: Props): ReactNode {
+  const now = useNow();
+  const paddingBottom = useTabBarReach() + space.gutter;
+
+  return (
+    <BottomSheetFlatList
+      data={events}
+      keyExtractor={({ id }: MapEvent) => id}
+      renderItem={({ item }: { item: MapEvent }) => <HereRow event={item} now={now} />}
+      ListHeaderComponent={
+        busiest && (
+          <Banner
+            icon="search"
+            message="There are too many to list them all"
+            action={{ label: 'Zoom in', onPress: () => onZoomTo(busiest.bounds) }}
+          />
+        )
+      }
+      contentContainerStyle={[styles.list, { paddingBottom }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ list: { gap: space.md, paddingHorizontal: space.gutter } });

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Banner } from '../../components/banner';
+import { outside } from '../../core/outside';
+import { usePosition } from '../../core/position';
+import { space } from '../../core/theme';
+
+export function LocationBanner({ onTurnOn }: { onTurnOn: () => void }): ReactNode {
+  const status = usePosition((position) => position.status);
+  if (status === 'locating' || status === 'found') return null;
+
+  return (
+    <Banner
+      icon="location"
+      message="Turn on location to see what’s near you"
+      action={{
+        label: status === 'unasked' ? 'Turn on' : 'Settings',
+        onPress: status === 'no_fix' ? () => outside().system.openSettings() : onTurnOn,
+      }}
+      style={styles.banner}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: space.gutter, marginTop: space.sm },
+});

@@ -1,0 +1,120 @@
+import type { Place, Point } from '@hereabouts/contract';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useRef, useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Glass } from '../../components/glass';
+import { Icon } from '../../components/icon';
+import { IconButton } from '../../components/icon-button';
+import { PlaceResults } from '../../components/place-results';
+import { useTabBarReach } from '../../components/screen';
+import { Scroll } from '../../components/scroll';
+import { MAX_TEXT_SCALE, Text } from '../../components/text';
+import { fonts, radius, size, space, themedStyles, typeScale, useTheme } from '../../core/theme';
+import { useAndroidBack } from '../../core/use-android-back';
+
+const PROMPT = 'Search a city or place';
+
+/** How far the search bar and the chips reach down from the top of the screen. */
+export function useSearchReach(): number {
+  return useSafeAreaInsets().top + space.md + size.mainButton + space.xs + size.touch;
+}
+
+interface Props {
+  near: Point;
+  onChoose: (place: Place) => void;
+  /** What lies under the bar while no one is searching. */
+  children: ReactNode;
+}
+
+/** The bar over the map. While it is in use, a page of results covers the map. */
+export function MapSearch({ near, onChoose, children }: Props): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const paddingTop = useSafeAreaInsets().top + space.md;
+  const paddingBottom = useTabBarReach() + space.gutter;
+  const input = useRef<TextInput>(null);
+  const [isSearching, setIsSearching] = useState(false);
+  const [text, setText] = useState('');
+
+  function close(): void {
+    input.current?.blur();
+    setIsSearching(false);
+    setText('');
+  }
+  useAndroidBack(useIsFocused() && isSearching, close);
+
+  return (
+    <View
+      aria-modal={isSearching}
+      style={[styles.layer, isSearching && styles.page, { paddingTop }]}
+    >
+      <Glass style={styles.bar}>
+        {isSearching ? (
+          <IconButton icon="chevron-back" label="Close search" onPress={close} />
+        ) : (
+          <View style={styles.lens}>
+            <Icon name="search" tone="muted" />
+          </View>
+        )}
+        <TextInput
+          ref={input}
+          aria-label={PROMPT}
+          placeholder={PROMPT}
+          placeholderTextColor={colors.muted}
+          selectionColor={colors.accent}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          autoCorrect={false}
+          enterKeyHint="search"
+          style={styles.input}
+          value={text}
+          onChangeText={setText}
+          onFocus={() => setIsSearching(true)}
+        />
+        {text !== '' && <IconButton icon="close" label="Clear" onPress={() => setText('')} />}
+      </Glass>
+      {isSearching ? (
+        <Scroll contentContainerStyle={{ paddingBottom }}>
+          {text === '' && (
+            <Text tone="muted" centered>
+              See what’s on in another city, a neighbourhood or around a landmark.
+            </Text>
+          )}
+          <PlaceResults
+            text={text}
+            near={near}
+            onChoose={(place) => {
+              close();
+              onChoose(place);
+            }}
+          />
+        </Scroll>
+      ) : (
+        children
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors, shadow }) => ({
+  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  page: { backgroundColor: colors.page, pointerEvents: 'auto' },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: space.gutter,
+    marginBottom: space.xs,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.card,
+    boxShadow: shadow,
+  },
+  lens: { width: size.touch, alignItems: 'center' },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.mainButton - 2,
+    color: colors.text,
+    fontFamily: fonts.regular,
+    fontSize: typeScale.body.fontSize,
+  },
+}));
