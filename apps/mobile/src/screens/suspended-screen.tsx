@@ -1,7 +1,39 @@
 import type { ReactNode } from 'react';
-import { Header } from '../components/header';
+import { Button, TextButton } from '../components/button';
+import { Card } from '../components/card';
+import { EmptyState } from '../components/empty-state';
+import { openPage } from '../components/page-link';
+import { Row } from '../components/row';
 import { Screen } from '../components/screen';
+import { Scroll } from '../components/scroll';
+import { goTo } from '../core/navigate';
+import { refreshMe, signOut } from '../core/session';
+import { ContactRow } from '../features/account/contact-row';
+import { useLiftedSuspension } from '../features/account/use-lifted-suspension';
 
 export function SuspendedScreen(): ReactNode {
-  return <Screen header={<Header title="Suspended" />}>{null}</Screen>;
+  useLiftedSuspension();
+
+  const footer = (
+    <>
+      <Button kind="secondary" label="Sign out" onPress={signOut} />
+      <TextButton tone="danger" label="Delete account" onPress={() => goTo('DeleteAccount')} />
+    </>
+  );
+
+  return (
+    <Screen header={<></>} footer={footer}>
+      <Scroll onRefresh={refreshMe}>
+        <EmptyState
+          icon="lock-closed"
+          title="Your account is suspended"
+          body="A moderator found that it broke our Terms. Others can’t see you, and your upcoming events are hidden."
+        />
+        <Card>
+          <ContactRow />
+          <Row icon="document-text" title="Read the Terms" onPress={() => openPage('terms')} />
+        </Card>
+      </Scroll>
+    </Screen>
+  );
 }

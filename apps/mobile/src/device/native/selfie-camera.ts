@@ -1,3 +1,0 @@
-import type { SelfieCamera } from '../selfie-camera';
-
-export const selfieCamera: SelfieCamera = {};

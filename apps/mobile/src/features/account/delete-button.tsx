@@ -1,0 +1,41 @@
+import { api } from '@hereabouts/contract';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { Button } from '../../components/button';
+import { confirm } from '../../components/prompts';
+import { call } from '../../core/http';
+import { useIsOnline } from '../../core/online';
+import { signOut } from '../../core/session';
+import { showDone } from '../../core/toast';
+
+async function deleteAccount(): Promise<void> {
+  await call(api.deleteMe);
+  await signOut();
+  showDone('Your account is deleted');
+}
+
+export function DeleteButton(): ReactNode {
+  const isOnline = useIsOnline();
+  const deletion = useMutation({ mutationFn: deleteAccount });
+
+  async function askToDelete(): Promise<void> {
+    const isSure = await confirm({
+      title: 'Delete it for good?',
+      body: 'No one can bring your account back afterwards.',
+      confirmLabel: 'Delete for good',
+      cancelLabel: 'Keep my account',
+    });
+    if (isSure) deletion.mutate();
+  }
+
+  return (
+    <Button
+      kind="danger"
+      icon="trash"
+      label="Delete my account"
+      busy={deletion.isPending}
+      disabled={!isOnline}
+      onPress={askToDelete}
+    />
+  );
+}

@@ -1,0 +1,60 @@
+import { api, type Member } from '@hereabouts/contract';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { Button } from '../../components/button';
+import { Card } from '../../components/card';
+import { MemberRow } from '../../components/member-row';
+import { confirm } from '../../components/prompts';
+import { call } from '../../core/http';
+import { useIsOnline } from '../../core/online';
+import { refresh } from '../../core/queries';
+import { showDone } from '../../core/toast';
+import { useNow } from '../../core/use-now';
+import { describeAgo } from '../../core/words';
+
+interface Props {
+  member: Member;
+  blockedAt: string;
+}
+
+export function BlockedRow({ member, blockedAt }: Props): ReactNode {
+  const now = useNow();
+  const isOnline = useIsOnline();
+  const unblock = useMutation({
+    mutationFn: () => call(api.unblockMember, { params: { userId: member.id } }),
+    async onSuccess() {
+      showDone(`${member.displayName} is unblocked`);
+      await refresh(api.listBlocked);
+    },
+  });
+
+  async function askToUnblock(): Promise<void> {
+    const isSure = await confirm({
+      title: `Unblock ${member.displayName}?`,
+      body: 'You’ll be able to see each other again. A friendship or a seat at an event doesn’t come back.',
+      confirmLabel: 'Unblock',
+    });
+    if (isSure) unblock.mutate();
+  }
+
+  return (
+    <Card tight>
+      <MemberRow
+        unlinked
+        member={member}
+        caption={`Blocked ${describeAgo(blockedAt, now)}`}
+        action={
+          <Button
+            compact
+            kind="secondary"
+            label="Unblock"
+            aria-label={`Unblock ${member.displayName}`}
+            busy={unblock.isPending}
+            disabled={!isOnline}
+            onPress={askToUnblock}
+          />
+        }
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { Header } from '../../components/header';
+import { Screen } from '../../components/screen';
+import { Scroll } from '../../components/scroll';
+
+interface Props {
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function VerificationPage({ footer, children }: Props): ReactNode {
+  return (
+    <Screen header={<Header title="Verification" />} footer={footer}>
+      <Scroll>{children}</Scroll>
+    </Screen>
+  );
+}
