@@ -1,3 +1,0 @@
-import type { DatePicker } from '../date-picker';
-
-export const datePicker: DatePicker = {};
