@@ -105,7 +105,7 @@ const eventTimeSchema = z.iso.datetime({
   error: 'Choose a date and time',
 });
 
-const eventFieldsSchema = z.object({
+export const eventFieldsSchema = z.object({
   title: lineSchema(EVENT_LIMITS.title),
   category: categorySchema,
   description: paragraphSchema(EVENT_LIMITS.description).optional(),

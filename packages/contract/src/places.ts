@@ -22,13 +22,13 @@ const spotSchema = z.object({
   /** The place, neighbourhood or city that it lies in. */
   name: z.string().nullable(),
   timeZone: z.string(),
-  /** How far the clocks there are ahead of UTC at present. */
-  utcOffsetMinutes: z.number(),
+  /** The present time there, with its offset. */
+  localTime: z.iso.datetime({ offset: true }),
 });
 export type Spot = z.infer<typeof spotSchema>;
 
 /** A point in a query string: `latitude,longitude`. */
-export const nearSchema = z
+const nearSchema = z
   .string()
   .transform((text) => {
     const [latitude, longitude] = text.split(',').map(Number.parseFloat);
@@ -63,11 +63,12 @@ export const placeRoutes = {
     reply: z.object({ places: z.array(placeSchema) }),
   },
   describeSpot: {
-    method: 'GET',
+    // A POST, since the point may be a private event's door and addresses get logged.
+    method: 'POST',
     path: '/places/spot',
     summary: 'The time zone at a point, and a name to suggest for it',
     access: 'account',
-    query: z.object({ near: nearSchema }),
+    body: pointSchema,
     reply: spotSchema,
   },
 } as const satisfies Routes;

@@ -1,9 +1,8 @@
-import { TZDate, tzOffset } from '@date-fns/tz';
-import { addHours, formatISO, subMinutes } from 'date-fns';
+import { tzOffset } from '@date-fns/tz';
+import { addHours, subMinutes } from 'date-fns';
+import { withOffsetOf } from '../../core/zoned-time';
 
-export function withOffsetOf(timeZone: string, instant: Date): string {
-  return formatISO(new TZDate(instant, timeZone));
-}
+export { withOffsetOf };
 
 /** Whether the clocks in `timeZone` read `wallClock` at `instant`, to the minute. */
 export function readsAs(wallClock: string, timeZone: string, instant: Date): boolean {

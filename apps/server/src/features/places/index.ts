@@ -18,6 +18,6 @@ export const places: Feature = {
         .slice(0, MAX_RESULTS)
         .map((entry) => ({ ...toCity(entry), kind: entry.kind })),
     })),
-    route(api.describeSpot, (ctx, { query }) => describeSpot(query.near, ctx.now())),
+    route(api.describeSpot, (ctx, { body }) => describeSpot(body, ctx.now())),
   ],
 };

@@ -1,5 +1,5 @@
-import { tzOffset } from '@date-fns/tz';
 import { haversineKm, type Place, type Point, type Spot } from '@hereabouts/contract';
+import { withOffsetOf } from '../../core/zoned-time';
 import { around, distanceToEdge, nearestFirst } from './nearest';
 import { allEntries, type Entry } from './table';
 import { timeZoneAt } from './time-zone';
@@ -25,5 +25,5 @@ function suggestName(point: Point): string | null {
 
 export function describeSpot(point: Point, now: Date): Spot {
   const timeZone = timeZoneAt(point);
-  return { name: suggestName(point), timeZone, utcOffsetMinutes: tzOffset(timeZone, now) };
+  return { name: suggestName(point), timeZone, localTime: withOffsetOf(timeZone, now) };
 }
