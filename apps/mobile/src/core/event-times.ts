@@ -1,5 +1,6 @@
 import type { EventView } from '@hereabouts/contract';
 import { differenceInCalendarDays, format, parseISO } from 'date-fns';
+import { asUtc, wallClockOf } from './wall-clock';
 
 // An event's times carry the offset of its place, so their digits are the clock on the wall there.
 // Reading those digits needs no zone data, of which Hermes lacks some.
@@ -11,10 +12,10 @@ const clock = new Intl.DateTimeFormat(undefined, {
 });
 
 function digitsAsUtc(time: string): number {
-  return Date.parse(`${time.slice(0, 16)}:00Z`);
+  return asUtc(wallClockOf(time)).getTime();
 }
 
-function offsetMinutesOf(time: string): number {
+export function offsetMinutesOf(time: string): number {
   return Math.ceil((digitsAsUtc(time) - Date.parse(time)) / 60_000);
 }
 

@@ -1,7 +1,37 @@
 import type { ReactNode } from 'react';
-import { Header } from '../components/header';
-import { Screen } from '../components/screen';
+import { FormProvider } from 'react-hook-form';
+import { Scroll } from '../components/scroll';
+import { Steps } from '../components/steps';
+import { Text } from '../components/text';
+import { goBack } from '../core/navigate';
+import type { ScreenProps } from '../core/routes';
+import { CoverUploadProblem } from '../features/events/cover-field';
+import { useCreateEvent } from '../features/events/use-create-event';
+import { WhatFields } from '../features/events/what-fields';
+import { WhenFields } from '../features/events/when-fields';
+import { WhereFields } from '../features/events/where-fields';
+import { WhoFields } from '../features/events/who-fields';
+import { ZoneNote } from '../features/events/zone-note';
 
-export function CreateEventScreen(): ReactNode {
-  return <Screen header={<Header title="CreateEvent" />}>{null}</Screen>;
+const QUESTIONS = ['What’s the plan?', 'When is it?', 'Where is it?', 'Who can come?'];
+
+export function CreateEventScreen({ route }: ScreenProps<'CreateEvent'>): ReactNode {
+  const { form, coverUpload, steps } = useCreateEvent(route.params?.near);
+  const { step } = steps;
+
+  return (
+    <FormProvider {...form}>
+      <Steps title="New event" finishLabel="Create event" onClose={goBack} {...steps}>
+        <Scroll key={step}>
+          <Text variant="title">{QUESTIONS[step]}</Text>
+          {step === 0 && <WhatFields coverUpload={coverUpload} />}
+          {step === 1 && <WhenFields />}
+          {step === 2 && <WhereFields />}
+          {step === 3 && <WhoFields />}
+          {step > 0 && <ZoneNote />}
+          <CoverUploadProblem upload={coverUpload} />
+        </Scroll>
+      </Steps>
+    </FormProvider>
+  );
 }

@@ -1,7 +1,34 @@
+import type { EventView } from '@hereabouts/contract';
 import type { ReactNode } from 'react';
+import { EmptyState } from '../components/empty-state';
 import { Header } from '../components/header';
+import { Loaded } from '../components/loaded';
 import { Screen } from '../components/screen';
+import { useEvent } from '../core/events';
+import { goBack } from '../core/navigate';
+import type { ScreenProps } from '../core/routes';
+import { EditEventForm } from '../features/events/edit-event-form';
 
-export function EditEventScreen(): ReactNode {
-  return <Screen header={<Header title="EditEvent" />}>{null}</Screen>;
+function NoLongerEditable({ status }: EventView): ReactNode {
+  return (
+    <EmptyState
+      icon="calendar-clear"
+      title={status === 'ended' ? 'This event has ended' : 'This event was cancelled'}
+      body="It can’t be changed any more."
+      action={{ label: 'Back to the event', onPress: goBack }}
+    />
+  );
+}
+
+export function EditEventScreen({ route }: ScreenProps<'EditEvent'>): ReactNode {
+  const query = useEvent(route.params.eventId);
+  const header = <Header title="Edit event" />;
+
+  if (query.data?.status === 'scheduled')
+    return <EditEventForm event={query.data} header={header} />;
+  return (
+    <Screen header={header}>
+      <Loaded query={query}>{(event) => <NoLongerEditable {...event} />}</Loaded>
+    </Screen>
+  );
 }

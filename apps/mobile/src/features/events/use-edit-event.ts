@@ -1,0 +1,34 @@
+import { api, type EventView } from '@hereabouts/contract';
+import { useState } from 'react';
+import { useDiscardGuard } from '../../components/use-discard-guard';
+import { storeEvent } from '../../core/events';
+import { showProblems } from '../../core/forms';
+import { call } from '../../core/http';
+import { goBack } from '../../core/navigate';
+import { showDone, showToast } from '../../core/toast';
+import { changesBetween, type EventValues, toValues } from './event-values';
+import { type EventForm, useEventForm } from './use-event-form';
+
+/** The page is long, so the field with the problem may be out of sight. */
+function pointToProblem(): void {
+  showToast({ kind: 'problem', title: 'Not saved yet', body: 'Check what’s marked in the form.' });
+}
+
+export function useEditEvent(event: EventView): EventForm & { save: () => void } {
+  const [opened] = useState(() => toValues(event));
+  const { form, coverUpload } = useEventForm(opened, opened.startAt);
+  const leaveSaved = useDiscardGuard(form.formState.isDirty, 'Discard your changes?');
+
+  async function send(values: EventValues): Promise<void> {
+    try {
+      const body = changesBetween(opened, values);
+      await storeEvent(await call(api.updateEvent, { params: { id: event.id }, body }));
+      showDone('Event updated');
+      leaveSaved(goBack);
+    } catch (error) {
+      if (showProblems(form, error).length > 0) pointToProblem();
+    }
+  }
+
+  return { form, coverUpload, save: () => void form.handleSubmit(send, pointToProblem)() };
+}

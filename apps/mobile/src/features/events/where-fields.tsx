@@ -1,0 +1,64 @@
+import { EVENT_LIMITS, isBlank, type Place, type Point } from '@hereabouts/contract';
+import { type ReactNode, useState } from 'react';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { TextButton } from '../../components/button';
+import { FormField } from '../../components/text-field';
+import { size } from '../../core/theme';
+import type { EventValues } from './event-values';
+import { PinPicker } from './pin-picker';
+import { useSpot } from './spot';
+
+export function WhereFields({ startsLocked }: { startsLocked?: boolean }): ReactNode {
+  const { control, setValue } = useFormContext<EventValues>();
+  const { field: location } = useController({ control, name: 'location' });
+  const [category, placeName] = useWatch({ control, name: ['category', 'placeName'] });
+  const nameUnderPin = useSpot(location.value)?.name;
+  const [lastSuggestion, setLastSuggestion] = useState('');
+
+  function takeSuggestion(name: string): void {
+    setLastSuggestion(name);
+    setValue('placeName', name, { shouldDirty: true, shouldValidate: true });
+  }
+
+  function movePin(point: Point, place?: Place): void {
+    location.onChange(point);
+    const isTypedByHost = !isBlank(placeName) && placeName !== lastSuggestion;
+    if (place && !isTypedByHost) takeSuggestion(place.name);
+  }
+
+  return (
+    <>
+      <PinPicker
+        category={category}
+        value={location.value}
+        startsLocked={startsLocked}
+        onChange={movePin}
+      />
+      <View>
+        <FormField
+          control={control}
+          name="placeName"
+          label="Place name or address"
+          placeholder="How guests will find it"
+          limit={EVENT_LIMITS.placeName.max}
+          autoCapitalize="words"
+          enterKeyHint="done"
+        />
+        <View style={styles.suggestion}>
+          {!!nameUnderPin && nameUnderPin !== placeName && (
+            <TextButton
+              label={`Use “${nameUnderPin}”`}
+              onPress={() => takeSuggestion(nameUnderPin)}
+            />
+          )}
+        </View>
+      </View>
+    </>
+  );
+}
+
+// The line keeps its height when empty, so the map does not change size as the pin moves.
+const styles = StyleSheet.create({
+  suggestion: { minHeight: size.touch, alignItems: 'flex-start' },
+});
