@@ -46,7 +46,7 @@ export function openDatabase(url: string, log: FastifyBaseLogger): { db: Databas
   pool.on('connect', (client) => client.on('error', logLoss));
 
   const db = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: connectionsOf(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
   return { db, pool };

@@ -1,4 +1,5 @@
 import type { Server as HttpServer } from 'node:http';
+import { setImmediate as nextLoopTurn } from 'node:timers/promises';
 import {
   type AckReply,
   type ClientEvent,
@@ -117,6 +118,8 @@ export function acceptSockets(ctx: Context, events: SocketEvent[]): () => Promis
       next(new Refusal('unavailable')),
     );
     await Promise.all(underWay);
+    // The last acks may still be in a socket's buffer, which closing throws away.
+    await nextLoopTurn();
     // Closing the transports, unlike disconnecting the sockets, lets the apps reconnect by themselves.
     ctx.io.engine.close();
   };
