@@ -21,6 +21,6 @@ export function usePlanSync(): void {
 
   // The server's word to forget a private event reaches only an app that is connected just then.
   useOnChange(plans, (before) => {
-    if (data && hasLostPrivateSeat(before, plans, new Date())) forgetWhatWasSeen();
+    if (data && hasLostPrivateSeat(before, plans)) forgetWhatWasSeen();
   });
 }
