@@ -1,3 +1,4 @@
+import { errorKinds } from '@hereabouts/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { setUpWorld } from '../world';
@@ -56,7 +57,7 @@ test('whatever members and host do, count, seats and chat agree and stay within 
         ),
       );
 
-      expect(outcomes).not.toContain('server_error');
+      expect(outcomes.filter((code) => errorKinds[code]?.status >= 500)).toEqual([]);
       await expectSeated(world, event, [host, ...(await whoBelievesTheyAreIn(guests, event))]);
     }
   });

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { refreshEvent, useEventUpdates } from './events';
+import { forgetWhatWasSeen } from './forget';
 import { useCatchUp, useServerEvent } from './live';
-import { forgetShownPhotos } from './photo-cache';
-import { queryClient, refreshKey } from './queries';
+import { queryClient } from './queries';
 import { refreshMe } from './session';
 import { useSession } from './session-state';
 import { openSocket } from './socket';
@@ -18,9 +18,5 @@ export function useServerLink(): void {
   });
   useServerEvent('me:update', refreshMe);
   useEventUpdates((eventIds) => eventIds.forEach(refreshEvent));
-  useServerEvent('visibility:update', () => {
-    queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
-    void refreshKey([]);
-    void forgetShownPhotos();
-  });
+  useServerEvent('visibility:update', forgetWhatWasSeen);
 }

@@ -11,10 +11,10 @@ import { Refusal } from '../../core/refusal';
 import type { Viewer } from '../../core/sessions';
 import { isAnyOf } from '../../core/sql';
 import type { EventRow } from '../../core/tables/events';
+import { withOffsetOf } from '../../core/zoned-time';
 import { canSeeEvent, canSeeEventDetails } from '../access/events';
 import { canSeeMember, isFriendOf, memberJson } from '../access/members';
 import { statusAt } from './status';
-import { withOffsetOf } from './times';
 
 const FACES_SHOWN = 6;
 
