@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { pointSchema } from './geo';
+import { type Point, pointSchema } from './geo';
 import type { Routes } from './route';
 import { lineSchema } from './text';
 
