@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 import { createApp } from './src/app';
 import { nativeAdapters } from './src/device/native';
 import { appleSignIn } from './src/device/native/apple-sign-in';
@@ -14,7 +15,7 @@ registerRootComponent(
     ...nativeAdapters,
     maps: createNativeMaps('google'),
     socialSignIn: {
-      apple: appleSignIn,
+      apple: Platform.OS === 'ios' ? appleSignIn : null,
       google: googleClientIds ? createGoogleSignIn(googleClientIds) : null,
     },
     billing: null,

@@ -19,7 +19,7 @@ export function createStandIns(
     keptPhotos: createStandInKeptPhotos(),
     selfieCamera: createStandInSelfieCamera(),
     notifications: createStandInNotifications(),
-    socialSignIn: createStandInSocialSignIn(serverUrl),
+    socialSignIn: createStandInSocialSignIn(),
     billing: createStandInBilling(serverUrl),
     push: createStandInPush(serverUrl),
   };

@@ -20,7 +20,7 @@ function AppleButton({ onPress }: AppleButtonProps): ReactNode {
 }
 
 /** Each signs in at once as one made-up person. The dev server takes an address for a token. */
-export function createStandInSocialSignIn(_serverUrl?: string): SocialSignIn {
+export function createStandInSocialSignIn(): SocialSignIn {
   return {
     apple: {
       Button: AppleButton,

@@ -8,7 +8,6 @@ import {
 } from 'expo-apple-authentication';
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
-import { Platform } from 'react-native';
 import { radius, size, useTheme } from '../../core/theme';
 import type { AppleButtonProps, AppleSignIn } from '../social-sign-in';
 
@@ -49,5 +48,4 @@ async function signIn(): Promise<AppleCredential | 'cancelled'> {
   }
 }
 
-export const appleSignIn: AppleSignIn | null =
-  Platform.OS === 'ios' ? { Button: AppleButton, signIn } : null;
+export const appleSignIn: AppleSignIn = { Button: AppleButton, signIn };

@@ -1,10 +1,8 @@
-import { api } from '@hereabouts/contract';
-import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { createSavedMemberStore } from '../../core/member-stores';
 import { useIsForeground } from '../../core/online';
 import { outside } from '../../core/outside';
-import { queryFor } from '../../core/queries';
+import { usePlans } from '../../core/plans';
 import { remindersFor } from './reminders';
 
 // Android reports "denied" both before its prompt and after a refusal, so the app keeps count.
@@ -20,7 +18,8 @@ async function askForPermission(): Promise<void> {
 
 /** Keeps the phone's reminders in step with Plans. The first plan is the moment to ask for permission. */
 export function useReminders(): void {
-  const plans = useQuery(queryFor(api.getPlans, { query: { period: 'upcoming' } })).data?.events;
+  // The first page only, since iOS keeps no more than 64 reminders.
+  const plans = usePlans('upcoming').data?.pages[0]?.events;
   const hasPlans = !!plans?.length;
   const { wasAsked } = usePermission();
   const isForeground = useIsForeground();
