@@ -1,0 +1,35 @@
+import { randomUUID } from 'node:crypto';
+import { appPaths, pagePaths } from '@hereabouts/contract';
+import { expect } from '@playwright/test';
+import { tap, test } from '../fixtures';
+import { shoot } from './shoot';
+
+test('Apple and Google sign-in', async ({ openApp }) => {
+  const page = await openApp();
+  const request = new Promise((resolve) => page.route('**/auth/apple', resolve));
+
+  await tap(page, 'Continue with Apple');
+  await shoot(page, 'welcome-signing-in');
+
+  await (await request).abort();
+  await shoot(page, 'welcome-problem');
+});
+
+test('a notice with the longest words', async ({ world, openApp }) => {
+  const [host, guest] = await world.members(2);
+  const title = 'Sunday morning sketching and slow coffee by the lily pool 🎨';
+  const event = await guest.join(await host.createEvent({ title }));
+  const page = await openApp(guest, { link: appPaths.plans });
+  await expect(page.getByText(title)).toBeVisible();
+
+  await host.updateEvent(event, { placeName: 'The second bench past the north gate, '.repeat(3) });
+  await expect(page.getByText(/has a new place/)).toBeVisible();
+  await shoot(page, 'notice');
+});
+
+test('the server’s pages', async ({ world, page }) => {
+  for (const [name, path] of Object.entries({ ...pagePaths, link: appPaths.event(randomUUID()) })) {
+    await page.goto(world.url + path);
+    await shoot(page, `page-${name}`);
+  }
+});
