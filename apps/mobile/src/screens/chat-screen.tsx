@@ -1,7 +1,13 @@
+import type { Message } from '@hereabouts/contract';
 import type { ReactNode } from 'react';
-import { Header } from '../components/header';
-import { Screen } from '../components/screen';
+import type { ScreenProps } from '../core/routes';
+import { ChatRoom } from '../features/chat/room/chat-room';
+import { openReport } from '../features/safety/report';
 
-export function ChatScreen(): ReactNode {
-  return <Screen header={<Header title="Chat" />}>{null}</Screen>;
+function reportMessage({ id, sender }: Message): void {
+  openReport({ targetType: 'message', targetId: id, author: sender });
+}
+
+export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactNode {
+  return <ChatRoom conversationId={route.params.conversationId} onReport={reportMessage} />;
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Header } from '../components/header';
-import { Screen } from '../components/screen';
+import type { ScreenProps } from '../core/routes';
+import { PhotoViewer } from '../features/chat/viewer/photo-viewer';
 
-export function PhotoViewerScreen(): ReactNode {
-  return <Screen header={<Header title="PhotoViewer" />}>{null}</Screen>;
+export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>): ReactNode {
+  return <PhotoViewer url={route.params.url} />;
 }

@@ -1,0 +1,115 @@
+import { api, type Message } from '@hereabouts/contract';
+import { setStringAsync } from 'expo-clipboard';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { confirm, type MenuAction, showMenu } from '../../../components/prompts';
+import { call } from '../../../core/http';
+import { goTo } from '../../../core/navigate';
+import { outside } from '../../../core/outside';
+import { showDone, showError, showToast } from '../../../core/toast';
+import { startReply } from '../composer/drafts';
+import { removeFromOutbox } from '../outbox/outbox';
+import { isSent, type Outgoing } from '../outbox/outgoing';
+import { receiveDeletion } from '../receiving';
+import type { JumpToOriginal } from '../room/use-jumps';
+import type { BubbleContent } from './content';
+import { splitAtLinks } from './links';
+
+export type ReportMessage = (message: Message) => void;
+
+/** What a bubble needs to know of the room around it. */
+export interface Surroundings {
+  isGroup: boolean;
+  canReply: boolean;
+  toOriginal?: JumpToOriginal;
+  onReport?: ReportMessage;
+}
+
+const ACTIONS = {
+  reply: { icon: 'arrow-undo', title: 'Reply' },
+  goToOriginal: { icon: 'arrow-up', title: 'Go to original' },
+  openPhoto: { icon: 'expand', title: 'Open photo' },
+  copy: { icon: 'copy', title: 'Copy' },
+  delete: { icon: 'trash', title: 'Delete', danger: true },
+  report: { icon: 'flag', title: 'Report', danger: true },
+} as const;
+
+type ActionName = keyof typeof ACTIONS;
+
+/** What can be done with one message. The rest is undefined. */
+export type Actions = Partial<Record<ActionName, () => void>>;
+
+async function copy(text: string): Promise<void> {
+  await setStringAsync(text);
+  showDone('Copied');
+}
+
+export function openLink(url: string): Promise<void> {
+  return outside()
+    .system.openUrl(url)
+    .catch(() => showToast({ kind: 'problem', title: 'That link couldn’t be opened' }));
+}
+
+async function deleteMessage(message: Message | Outgoing): Promise<void> {
+  const isConfirmed = await confirm({
+    title: 'Delete this message?',
+    body: isSent(message)
+      ? 'It goes for everyone, and so do its quotes in replies.'
+      : 'It hasn’t been sent, and it won’t be.',
+    confirmLabel: 'Delete message',
+  });
+  if (!isConfirmed) return;
+  if (!isSent(message)) return removeFromOutbox(message.clientId);
+
+  const { id, conversationId } = message;
+  await call(api.deleteMessage, { params: { id } });
+  receiveDeletion({ conversationId, messageId: id, deletedAt: new Date().toISOString() });
+}
+
+export function actionsFor(
+  message: Message | Outgoing,
+  { author, text, quote, status }: BubbleContent,
+  { canReply, toOriginal, onReport }: Surroundings,
+): Actions {
+  const actions: Actions = {};
+  if (status === 'deleted') return actions;
+
+  const original = quote?.original;
+  if (text) actions.copy = () => copy(text);
+  if (!author) actions.delete = () => deleteMessage(message).catch(showError);
+  if (original && toOriginal) {
+    actions.goToOriginal = () => toOriginal(original.seq, isSent(message) ? message.seq : null);
+  }
+  if (!isSent(message)) return actions;
+
+  const { photoUrl } = message;
+  if (canReply) actions.reply = () => startReply(message);
+  if (photoUrl) actions.openPhoto = () => goTo('PhotoViewer', { url: photoUrl });
+  if (author && onReport) actions.report = () => onReport(message);
+  return actions;
+}
+
+function offer(actions: Actions, names: ActionName[]): MenuAction[] {
+  return names.flatMap((name) => {
+    const run = actions[name];
+    return run ? [{ ...ACTIONS[name], run }] : [];
+  });
+}
+
+export function showMessageMenu(actions: Actions): void {
+  const offered = offer(actions, ['reply', 'copy', 'delete', 'report']);
+  if (offered.length === 0) return;
+  void impactAsync(ImpactFeedbackStyle.Medium);
+  void showMenu(offered);
+}
+
+/** A screen reader takes a bubble as one element, so all that can be tapped in it is an action. */
+export function spokenActions(actions: Actions, text: string | null): MenuAction[] {
+  const links = splitAtLinks(text ?? '').flatMap(({ text: address, url }): MenuAction[] =>
+    url ? [{ icon: 'link', title: `Open ${address}`, run: () => openLink(url) }] : [],
+  );
+  return [
+    ...offer(actions, ['reply', 'goToOriginal', 'openPhoto']),
+    ...links,
+    ...offer(actions, ['copy', 'delete', 'report']),
+  ];
+}

@@ -1,0 +1,68 @@
+import { api, CHAT_LIMITS, type MessagePage } from '@hereabouts/contract';
+import { hasCode } from '../../../core/failure';
+import { forgetShownPhotos } from '../../../core/photo-cache';
+import { refresh } from '../../../core/queries';
+import { clearDraft } from '../composer/drafts';
+import { fetchRoom, isFirstUnreadSaved, savedRoom } from './opening';
+import { firstSeqOf, lastSeqOf, merge } from './pages';
+import { fetchPage, requestPage } from './paging';
+import { fetchUpToDate, inTurn, roomOf, updateRoom, useRooms } from './rooms';
+import { dropSavedPage, savedChatIds, savedPage, savePage } from './saved-pages';
+
+/** Takes a chat that the member may no longer read off the phone. */
+export function forgetChat(id: string): void {
+  updateRoom(id, { page: undefined });
+  dropSavedPage(id);
+  clearDraft(id);
+  void forgetShownPhotos();
+}
+
+function loadOrNoteError(id: string, load: () => Promise<void>): Promise<void> {
+  return inTurn(id, load).catch((error: Error) => {
+    updateRoom(id, { error });
+    if (!hasCode(error, 'chat_not_available')) return;
+    forgetChat(id);
+    void refresh(api.getConversations, api.getConversation);
+  });
+}
+
+async function requestAgain(id: string, held: MessagePage): Promise<MessagePage> {
+  const limit = CHAT_LIMITS.page.max;
+  let page = await requestPage(id, { after: firstSeqOf(held) - 1, limit });
+  while (page.hasNewer && page.messages.length < held.messages.length) {
+    page = merge(page, await requestPage(id, { after: lastSeqOf(page), limit }));
+  }
+  return page;
+}
+
+/** The page is replaced and not added to, because that also brings deletions, blocks and new names. */
+async function refreshRoom(id: string): Promise<void> {
+  const held = roomOf(id)?.page;
+  if (!held) return updateRoom(id, await fetchRoom(id));
+  updateRoom(id, { page: await fetchUpToDate(id, () => requestAgain(id, held)) });
+}
+
+async function refreshSavedPage(id: string): Promise<void> {
+  const page = await fetchPage(id);
+  if (savedPage(id)) savePage(id, page);
+}
+
+/** Shows what is saved at once, and then what the server has. */
+export function openRoom(id: string): Promise<void> {
+  useRooms.setState({ [id]: savedRoom(id) });
+  if (isFirstUnreadSaved(id)) return catchUpOn(id);
+  return loadOrNoteError(id, async () => updateRoom(id, await fetchRoom(id)));
+}
+
+export function catchUpOn(id: string): Promise<void> {
+  return loadOrNoteError(id, async () => {
+    if (roomOf(id)) await refreshRoom(id);
+    const wasSavedWithRoom = roomOf(id)?.page?.hasNewer === false;
+    if (savedPage(id) && !wasSavedWithRoom) await refreshSavedPage(id);
+  });
+}
+
+export async function catchUpOnAllChats(): Promise<void> {
+  const openIds = Object.keys(useRooms.getState());
+  for (const id of new Set([...openIds, ...savedChatIds()])) await catchUpOn(id);
+}

@@ -1,0 +1,38 @@
+import { api, type Conversation, type MessagePage } from '@hereabouts/contract';
+import { call } from '../../../core/http';
+import { useSession } from '../../../core/session-state';
+import { listedConversation } from '../list/conversations';
+import { covers } from './pages';
+import { fetchAround, fetchPage } from './paging';
+import { type Room, UNLOADED } from './rooms';
+import { savedPage } from './saved-pages';
+
+/** A room that opens at the first unread message of the page, or else at its end. */
+function roomAt(page: MessagePage, conversation: Conversation | undefined): Room {
+  const myId = useSession.getState().me?.id;
+  const lastReadSeq = conversation?.lastReadSeq ?? Infinity;
+  const firstUnread = page.messages.find(
+    ({ seq, senderId, deletedAt }) => seq > lastReadSeq && senderId !== myId && !deletedAt,
+  );
+  const firstUnreadSeq = firstUnread?.seq ?? null;
+  return { page, error: null, firstUnreadSeq, anchorSeq: firstUnreadSeq };
+}
+
+export function savedRoom(id: string): Room {
+  const page = savedPage(id);
+  return page ? roomAt(page, listedConversation(id)) : UNLOADED;
+}
+
+/** Whether the saved page holds the first unread message, and so the place at which to open. */
+export function isFirstUnreadSaved(id: string): boolean {
+  const { page, firstUnreadSeq } = savedRoom(id);
+  const lastReadSeq = listedConversation(id)?.lastReadSeq ?? 0;
+  return page !== undefined && firstUnreadSeq !== null && covers(page, lastReadSeq + 1);
+}
+
+export async function fetchRoom(id: string): Promise<Room> {
+  const conversation = await call(api.getConversation, { params: { id } });
+  const hasUnread = conversation.unreadCount > 0;
+  const page = await (hasUnread ? fetchAround(id, conversation.lastReadSeq) : fetchPage(id));
+  return roomAt(page, conversation);
+}

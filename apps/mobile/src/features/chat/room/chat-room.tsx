@@ -1,0 +1,71 @@
+import type { Conversation } from '@hereabouts/contract';
+import { type ReactNode, useLayoutEffect } from 'react';
+import { Loaded } from '../../../components/loaded';
+import { Screen } from '../../../components/screen';
+import { hasCode } from '../../../core/failure';
+import type { ReportMessage } from '../bubble/actions';
+import { Composer } from '../composer/composer';
+import { openRoom } from '../history/loading';
+import { closeRoom, UNLOADED, useRooms } from '../history/rooms';
+import { useConversation } from '../list/conversations';
+import { useOutgoing } from '../outbox/outbox';
+import { MessageList } from './message-list';
+import { RoomHeader } from './room-header';
+import { EmptyRoom, LostRoom, ReadOnlyNote, RoomSkeleton } from './room-states';
+
+function RoomFooter({ conversation }: { conversation: Conversation }): ReactNode {
+  const { id, readOnlyReason } = conversation;
+  return readOnlyReason ? (
+    <ReadOnlyNote reason={readOnlyReason} />
+  ) : (
+    <Composer conversationId={id} />
+  );
+}
+
+interface Props {
+  conversationId: string;
+  onReport: ReportMessage;
+}
+
+export function ChatRoom({ conversationId: id, onReport }: Props): ReactNode {
+  const { data: conversation, ...conversationQuery } = useConversation(id);
+  const { page, error: pageError, ...place } = useRooms((rooms) => rooms[id] ?? UNLOADED);
+  const outgoing = useOutgoing(id);
+  const error = conversationQuery.error ?? pageError;
+
+  useLayoutEffect(() => {
+    void openRoom(id);
+    return () => closeRoom(id);
+  }, [id]);
+
+  function refetch(): void {
+    conversationQuery.refetch();
+    void openRoom(id);
+  }
+
+  if (hasCode(error, 'chat_not_available')) {
+    return (
+      <Screen header={<RoomHeader />}>
+        <LostRoom outgoing={outgoing} />
+      </Screen>
+    );
+  }
+
+  const data = conversation && page && { conversation, page };
+  return (
+    <Screen
+      header={<RoomHeader conversation={conversation} />}
+      footer={conversation && <RoomFooter conversation={conversation} />}
+    >
+      <Loaded query={{ data, error, refetch }} skeleton={<RoomSkeleton />}>
+        {(loaded) =>
+          loaded.page.messages.length + outgoing.length === 0 ? (
+            <EmptyRoom conversation={loaded.conversation} />
+          ) : (
+            <MessageList {...loaded} {...place} outgoing={outgoing} onReport={onReport} />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

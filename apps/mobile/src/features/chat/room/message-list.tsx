@@ -1,0 +1,106 @@
+import type { Conversation, MessagePage } from '@hereabouts/contract';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react';
+import type { ScrollViewProps } from 'react-native';
+import { KeyboardChatScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useMe } from '../../../core/session-state';
+import { space } from '../../../core/theme';
+import type { ReportMessage, Surroundings } from '../bubble/actions';
+import { MessageRow } from '../bubble/message-row';
+import type { Room } from '../history/rooms';
+import { onQueued } from '../outbox/outbox';
+import type { Outgoing } from '../outbox/outgoing';
+import { DayPill, UnreadDivider } from './dividers';
+import { DownButton } from './down-button';
+import { HistoryEdge, useHistoryEdge } from './history-edge';
+import { buildRows, indexOfSeq, type Row, seqOf } from './rows';
+import { useJumps } from './use-jumps';
+import { useReadMarkers } from './use-read-markers';
+import { useReading } from './use-reading';
+import { useTravel } from './use-travel';
+
+/** Within this share of a screen from the end, the list follows new messages. */
+const FOLLOW_WITHIN = 0.15;
+const SPACE_ABOVE_ANCHOR = { viewOffset: -120 };
+const COUNTS_AS_SEEN = { minimumViewTime: 100 };
+
+/** Lifts the messages with the keyboard. */
+function ChatScrollView(props: ScrollViewProps): ReactNode {
+  return <KeyboardChatScrollView offset={useSafeAreaInsets().bottom} {...props} />;
+}
+
+interface Props extends Pick<Room, 'anchorSeq' | 'firstUnreadSeq'> {
+  conversation: Conversation;
+  page: MessagePage;
+  outgoing: Outgoing[];
+  onReport: ReportMessage;
+}
+
+export function MessageList(props: Props): ReactNode {
+  const { conversation, page, outgoing, anchorSeq, firstUnreadSeq, onReport } = props;
+  const { id, type, readOnlyReason, unreadCount } = conversation;
+  const myId = useMe().id;
+  const readMarkers = useReadMarkers(id);
+  const rows = useMemo(
+    () => buildRows({ page, outgoing, myId, firstUnreadSeq, readMarkers }),
+    [page, outgoing, myId, firstUnreadSeq, readMarkers],
+  );
+
+  const list = useRef<FlashListRef<Row>>(null);
+  const older = useHistoryEdge(id, 'older', page.hasOlder);
+  const newer = useHistoryEdge(id, 'newer', page.hasNewer);
+  const { reachedSeq, isAtLastRow, onViewableItemsChanged } = useReading(id, rows);
+  const { destination, isFetching, toOriginal, toNewest, down } = useJumps(id, reachedSeq);
+  const { isUnderWay, highlightedSeq } = useTravel(list, rows, destination);
+  useEffect(() => onQueued(id, toNewest), [id, toNewest]);
+
+  const surroundings = useMemo<Surroundings>(
+    () => ({ isGroup: type === 'event', canReply: !readOnlyReason, toOriginal, onReport }),
+    [type, readOnlyReason, toOriginal, onReport],
+  );
+
+  function renderRow({ item: row }: { item: Row }): ReactElement {
+    if (row.kind === 'day') return <DayPill time={row.time} />;
+    if (row.kind === 'unread') return <UnreadDivider />;
+    const { kind, key, ...bubble } = row;
+    const isHighlighted = highlightedSeq !== null && seqOf(row) === highlightedSeq;
+    return <MessageRow {...bubble} isHighlighted={isHighlighted} surroundings={surroundings} />;
+  }
+
+  return (
+    <>
+      <FlashList
+        // A page from elsewhere in the history gets a list of its own, which starts at the anchor.
+        key={anchorSeq}
+        ref={list}
+        aria-label="Messages"
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={({ key }) => key}
+        getItemType={({ kind }) => kind}
+        initialScrollIndex={anchorSeq === null ? undefined : indexOfSeq(rows, anchorSeq)}
+        initialScrollIndexParams={anchorSeq === null ? undefined : SPACE_ABOVE_ANCHOR}
+        maintainVisibleContentPosition={{
+          startRenderingFromBottom: true,
+          autoscrollToBottomThreshold: page.hasNewer ? undefined : FOLLOW_WITHIN,
+        }}
+        // Rows that are added during a jump would make it land elsewhere.
+        onStartReached={isUnderWay ? undefined : older.load}
+        onStartReachedThreshold={0.75}
+        onEndReached={newer.load}
+        viewabilityConfig={COUNTS_AS_SEEN}
+        onViewableItemsChanged={onViewableItemsChanged}
+        renderScrollComponent={ChatScrollView}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={<HistoryEdge edge={older} />}
+        ListFooterComponent={page.hasNewer ? <HistoryEdge edge={newer} /> : null}
+        contentContainerStyle={{ paddingBottom: space.md }}
+      />
+      {(!isAtLastRow || page.hasNewer || isFetching) && (
+        <DownButton newCount={unreadCount} isBusy={isFetching} onPress={down} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { type RefObject, useEffect, useState } from 'react';
+import { KeyboardController } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSettled } from '../../../core/use-settled';
+import { indexOfSeq, type Row } from './rows';
+import type { Destination } from './use-jumps';
+
+const HIGHLIGHT_MS = 1200;
+
+interface Travel {
+  isUnderWay: boolean;
+  highlightedSeq: number | null;
+}
+
+/** Scrolls the list to each new destination. A message is centred, and highlighted for a moment. */
+export function useTravel(
+  list: RefObject<FlashListRef<Row> | null>,
+  rows: Row[],
+  destination: Destination | null,
+): Travel {
+  const animated = !useReducedMotion();
+  const [reached, setReached] = useState<Destination | null>(null);
+  const faded = useSettled(reached, HIGHLIGHT_MS);
+  const seq = destination?.seq ?? null;
+  const index = seq === null ? null : indexOfSeq(rows, seq);
+
+  useEffect(() => {
+    if (destination === reached) return;
+    let isCurrent = true;
+
+    async function scroll(): Promise<void> {
+      if (!isCurrent) return;
+      if (index === null) return list.current?.scrollToEnd({ animated });
+      const viewOffset = KeyboardController.isVisible() ? KeyboardController.state().height / 2 : 0;
+      await list.current?.scrollToIndex({ index, animated, viewPosition: 0.5, viewOffset });
+    }
+
+    // A list that has just been given a new page is still finding its own place the first time.
+    void scroll()
+      .then(scroll)
+      .then(() => isCurrent && setReached(destination));
+    return () => {
+      isCurrent = false;
+    };
+  }, [list, destination, reached, index, animated]);
+
+  return {
+    isUnderWay: destination !== reached,
+    highlightedSeq: destination === faded ? null : seq,
+  };
+}
