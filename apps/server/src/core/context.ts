@@ -1,4 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
+import pg from 'pg';
 import type { Server as SocketServer } from 'socket.io';
 import type { Database } from './database';
 import type { IdentityProviders } from './outside/identity-providers';
@@ -29,17 +30,33 @@ export interface Context extends Outside {
   afterCommit: (action: () => void) => void;
 }
 
-/** Runs `work` in a transaction, or in the one that `ctx` is already in. */
-export async function inTransaction<Result>(
-  ctx: Context,
-  work: (tx: Context) => Promise<Result>,
-): Promise<Result> {
-  if (ctx.db.isTransaction) return work(ctx);
+const DEADLOCK = '40P01';
+const ATTEMPTS = 3;
 
+type Work<Result> = (tx: Context) => Promise<Result>;
+
+async function commit<Result>(ctx: Context, work: Work<Result>): Promise<Result> {
   const waiting: (() => void)[] = [];
   const result = await ctx.db
     .transaction()
     .execute((db) => work({ ...ctx, db, afterCommit: (action) => waiting.push(action) }));
   for (const action of waiting) action();
   return result;
+}
+
+/**
+ * Runs `work` in a transaction, or in the one that `ctx` is already in. When PostgreSQL ends it to
+ * break a deadlock, it runs again, so what it does outside the database belongs in `afterCommit`.
+ */
+export async function inTransaction<Result>(ctx: Context, work: Work<Result>): Promise<Result> {
+  if (ctx.db.isTransaction) return work(ctx);
+
+  for (let attempt = 1; ; attempt++) {
+    try {
+      return await commit(ctx, work);
+    } catch (error) {
+      const isDeadlock = error instanceof pg.DatabaseError && error.code === DEADLOCK;
+      if (!isDeadlock || attempt === ATTEMPTS) throw error;
+    }
+  }
 }
