@@ -1,7 +1,69 @@
+import { api, type Member } from '@hereabouts/contract';
+import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { Button } from '../components/button';
 import { Header } from '../components/header';
+import { IconButton } from '../components/icon-button';
+import { Loaded } from '../components/loaded';
+import { showMenu } from '../components/prompts';
 import { Screen } from '../components/screen';
+import { Scroll } from '../components/scroll';
+import { goBack, goTo } from '../core/navigate';
+import { queryFor } from '../core/queries';
+import type { ScreenProps } from '../core/routes';
+import { useMe } from '../core/session-state';
+import { FriendshipBar } from '../features/friends/friendship-bar';
+import { MemberDetails, MemberSkeleton } from '../features/people/member-details';
+import { confirmBlock } from '../features/safety/block';
+import { openReport } from '../features/safety/report';
 
-export function MemberScreen(): ReactNode {
-  return <Screen header={<Header title="Member" />}>{null}</Screen>;
+function SafetyMenuButton({ member }: { member: Member }): ReactNode {
+  const report = (): void => openReport({ targetType: 'user', targetId: member.id, author: member });
+  async function block(): Promise<void> {
+    if (await confirmBlock(member)) goBack();
+  }
+
+  return (
+    <IconButton
+      icon="ellipsis-horizontal"
+      label="More"
+      onPress={() =>
+        showMenu([
+          { icon: 'flag', title: 'Report', run: report },
+          { icon: 'ban', title: 'Block', danger: true, run: block },
+        ])
+      }
+    />
+  );
+}
+
+export function MemberScreen({ route }: ScreenProps<'Member'>): ReactNode {
+  const { userId } = route.params;
+  const isMe = useMe().id === userId;
+  // A cached profile is fetched again all the same, since that is what records the visit.
+  const query = useQuery({ ...queryFor(api.getMember, { params: { id: userId } }), staleTime: 0 });
+  const member = query.data;
+
+  const header = isMe ? (
+    <Header title="Your profile" subtitle="As others see it" />
+  ) : (
+    <Header title="Profile" action={member && <SafetyMenuButton member={member} />} />
+  );
+  const footer = isMe ? (
+    <Button kind="secondary" label="Edit profile" onPress={() => goTo('EditProfile')} />
+  ) : (
+    member && <FriendshipBar member={member} />
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <Loaded query={query} skeleton={<MemberSkeleton />}>
+        {(profile) => (
+          <Scroll onRefresh={query.refetch}>
+            <MemberDetails member={profile} />
+          </Scroll>
+        )}
+      </Loaded>
+    </Screen>
+  );
 }

@@ -1,7 +1,43 @@
 import type { ReactNode } from 'react';
 import { Header } from '../components/header';
+import { PageLink } from '../components/page-link';
+import { Row } from '../components/row';
 import { Screen } from '../components/screen';
+import { Scroll } from '../components/scroll';
+import { Text } from '../components/text';
+import { goBack } from '../core/navigate';
+import { outside } from '../core/outside';
+import type { ScreenProps } from '../core/routes';
+import { useMe } from '../core/session-state';
+import { Benefits } from '../features/premium/benefits';
+import { Checkout, NotOnSale } from '../features/premium/checkout';
+import { describeSubscription } from '../features/premium/premium-rows';
 
-export function PaywallScreen(): ReactNode {
-  return <Screen header={<Header title="Paywall" />}>{null}</Screen>;
+function Offer({ onUnlocked }: { onUnlocked: () => void }): ReactNode {
+  const subscription = describeSubscription(useMe());
+  const { billing } = outside();
+  if (subscription) return <Row icon="diamond" title="You have Premium" caption={subscription} />;
+  return billing ? <Checkout billing={billing} onUnlocked={onUnlocked} /> : <NotOnSale />;
+}
+
+export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>): ReactNode {
+  function closeIfStillOpen(): void {
+    if (navigation.isFocused()) goBack();
+  }
+
+  return (
+    <Screen
+      header={<Header closes title="Hereabouts Premium" />}
+      footer={<Offer onUnlocked={closeIfStillOpen} />}
+    >
+      <Scroll>
+        <Benefits leading={route.params?.benefit ?? 'people'} />
+        <Text variant="small" tone="muted" centered>
+          A subscription renews until you cancel it in your app store. See the{' '}
+          <PageLink page="terms">Terms</PageLink> and{' '}
+          <PageLink page="privacy">Privacy Policy</PageLink>.
+        </Text>
+      </Scroll>
+    </Screen>
+  );
 }

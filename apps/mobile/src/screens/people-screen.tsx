@@ -1,6 +1,30 @@
 import type { ReactNode } from 'react';
 import { TabScreen } from '../components/screen';
+import { Scroll } from '../components/scroll';
+import { usePosition } from '../core/position';
+import { space } from '../core/theme';
+import { FilterBar } from '../features/people/filter-bar';
+import { LocationOff } from '../features/people/no-people';
+import { PeopleList } from '../features/people/people-list';
+import { SleepReminder } from '../features/profile/sleep-reminder';
 
 export function PeopleScreen(): ReactNode {
-  return <TabScreen title="People">{null}</TabScreen>;
+  const isLocationOff = usePosition(({ status }) => status === 'unasked' || status === 'denied');
+
+  if (isLocationOff) {
+    return (
+      <TabScreen title="People">
+        <Scroll>
+          <LocationOff />
+        </Scroll>
+      </TabScreen>
+    );
+  }
+  return (
+    <TabScreen title="People">
+      <FilterBar />
+      <SleepReminder style={{ marginHorizontal: space.gutter, marginTop: space.xs }} />
+      <PeopleList />
+    </TabScreen>
+  );
 }

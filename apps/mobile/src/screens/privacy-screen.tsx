@@ -1,7 +1,41 @@
 import type { ReactNode } from 'react';
+import { Card } from '../components/card';
 import { Header } from '../components/header';
+import { Row, SwitchRow } from '../components/row';
 import { Screen } from '../components/screen';
+import { Scroll } from '../components/scroll';
+import { SettingEffects } from '../features/profile/setting-effects';
+import { useSetting } from '../features/profile/use-setting';
 
 export function PrivacyScreen(): ReactNode {
-  return <Screen header={<Header title="Privacy" />}>{null}</Screen>;
+  const hideDistance = useSetting('hideDistance');
+  const sleepMode = useSetting('sleepMode');
+
+  return (
+    <Screen header={<Header title="Privacy" />}>
+      <Scroll>
+        <Card>
+          <SwitchRow icon="navigate" title="Hide my distance" {...hideDistance} />
+          <SettingEffects
+            does="Others see “Nearby” in place of how far away you are."
+            but="You still show in People. Your place in the list and the distance filter can give a rough idea of how near you are."
+          />
+        </Card>
+        <Card>
+          <SwitchRow icon="moon" title="Sleep mode" {...sleepMode} />
+          <SettingEffects
+            does="You leave People, and push notifications stop, except for your events that start within the hour. With Premium, your profile visits aren’t recorded."
+            but="You can still browse, and you still show in your events and chats."
+          />
+        </Card>
+        <Card>
+          <Row
+            icon="lock-closed"
+            title="Never your exact spot"
+            caption="We store your position only to about 500 m, and never show it on a map."
+          />
+        </Card>
+      </Scroll>
+    </Screen>
+  );
 }

@@ -1,7 +1,64 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card, SectionTitle } from '../components/card';
 import { Header } from '../components/header';
+import { openPage } from '../components/page-link';
+import { confirm } from '../components/prompts';
+import { Row, SwitchRow } from '../components/row';
 import { Screen } from '../components/screen';
+import { Scroll } from '../components/scroll';
+import { goTo } from '../core/navigate';
+import { signOut } from '../core/session';
+import { useMe } from '../core/session-state';
+import { ThemePicker } from '../features/profile/theme-picker';
+import { useSetting } from '../features/profile/use-setting';
+
+async function confirmSignOut(): Promise<void> {
+  const isSure = await confirm({
+    title: 'Sign out?',
+    body: 'Drafts and unsent messages are removed from this phone.',
+    confirmLabel: 'Sign out',
+  });
+  if (isSure) await signOut();
+}
 
 export function SettingsScreen(): ReactNode {
-  return <Screen header={<Header title="Settings" />}>{null}</Screen>;
+  const { email } = useMe();
+  const emailNotices = useSetting('emailNotices');
+
+  return (
+    <Screen header={<Header title="Settings" />}>
+      <Scroll>
+        <View>
+          <SectionTitle>Theme</SectionTitle>
+          <ThemePicker />
+        </View>
+        <Card>
+          {email && (
+            <SwitchRow
+              icon="mail"
+              title="Email notices"
+              caption="Join requests, approvals and changes to your events"
+              {...emailNotices}
+            />
+          )}
+          <Row icon="ban" title="Blocked users" onPress={() => goTo('Blocked')} />
+        </Card>
+
+        <SectionTitle>About</SectionTitle>
+        <Card>
+          <Row icon="help-buoy" title="Support" onPress={() => openPage('support')} />
+          <Row icon="document-text" title="Terms" onPress={() => openPage('terms')} />
+          <Row icon="lock-closed" title="Privacy Policy" onPress={() => openPage('privacy')} />
+          <Row icon="heart" title="Credits" onPress={() => goTo('Credits')} />
+        </Card>
+
+        <SectionTitle>Account</SectionTitle>
+        <Card>
+          <Row icon="log-out" title="Sign out" caption={email} onPress={confirmSignOut} />
+          <Row danger icon="trash" title="Delete account" onPress={() => goTo('DeleteAccount')} />
+        </Card>
+      </Scroll>
+    </Screen>
+  );
 }

@@ -1,7 +1,15 @@
+import { PEOPLE_LIMITS } from '@hereabouts/contract';
 import type { ReactNode } from 'react';
 import { Header } from '../components/header';
 import { Screen } from '../components/screen';
+import { useMe } from '../core/session-state';
+import { VisitorList } from '../features/premium/visitor-list';
 
 export function VisitorsScreen(): ReactNode {
-  return <Screen header={<Header title="Visitors" />}>{null}</Screen>;
+  const subtitle = useMe().isPremium ? `The last ${PEOPLE_LIMITS.visitDays} days` : undefined;
+  return (
+    <Screen header={<Header title="Profile visitors" subtitle={subtitle} />}>
+      <VisitorList />
+    </Screen>
+  );
 }

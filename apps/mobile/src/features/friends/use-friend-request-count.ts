@@ -1,3 +1,7 @@
+import { api } from '@hereabouts/contract';
+import { useQuery } from '@tanstack/react-query';
+import { queryFor } from '../../core/queries';
+
 export function useFriendRequestCount(): number {
-  return 0;
+  return useQuery(queryFor(api.getFriendRequests)).data?.received.length ?? 0;
 }

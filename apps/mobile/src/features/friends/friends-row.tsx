@@ -1,0 +1,28 @@
+import { api, type FriendRequests } from '@hereabouts/contract';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { CountBadge } from '../../components/count-badge';
+import { Row } from '../../components/row';
+import { goTo } from '../../core/navigate';
+import { queryFor } from '../../core/queries';
+import { counted, dotted } from '../../core/words';
+
+function describeFriends({ friendCount, received }: FriendRequests): string {
+  return dotted(
+    friendCount > 0 ? counted(friendCount, 'friend') : 'None yet',
+    received.length > 0 && counted(received.length, 'request'),
+  );
+}
+
+export function FriendsRow(): ReactNode {
+  const { data } = useQuery(queryFor(api.getFriendRequests));
+  return (
+    <Row
+      icon="people"
+      title="Friends"
+      caption={data && describeFriends(data)}
+      trailing={<CountBadge count={data?.received.length ?? 0} />}
+      onPress={() => goTo('Friends')}
+    />
+  );
+}

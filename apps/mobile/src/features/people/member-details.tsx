@@ -1,0 +1,63 @@
+import type { MemberProfile } from '@hereabouts/contract';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { SectionTitle } from '../../components/card';
+import { CategoryChip } from '../../components/category';
+import { ChipCloud } from '../../components/chip';
+import { EventRow } from '../../components/event-row';
+import { MemberName } from '../../components/member-row';
+import { Bone } from '../../components/skeleton';
+import { Text } from '../../components/text';
+import { describeStart } from '../../core/event-times';
+import { goTo } from '../../core/navigate';
+import { space } from '../../core/theme';
+import { useNow } from '../../core/use-now';
+import { dotted } from '../../core/words';
+import { MutualFriends } from './mutual-friends';
+import { PhotoGallery } from './photo-gallery';
+
+export function MemberSkeleton(): ReactNode {
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Loading"
+      style={{ gap: space.gutter, padding: space.gutter }}
+    >
+      <Bone width="100%" height={280} />
+      <Bone width="55%" height={28} />
+      <Bone width="85%" height={14} />
+    </View>
+  );
+}
+
+export function MemberDetails({ member }: { member: MemberProfile }): ReactNode {
+  const { age, bio, interests, mutualFriends, events } = member;
+  const now = useNow();
+
+  return (
+    <>
+      <PhotoGallery member={member} />
+      <MemberName member={member} age={age} variant="title" />
+      {!!bio && <Text tone="muted">{bio}</Text>}
+      {interests.length > 0 && (
+        <ChipCloud>
+          {interests.map((interest) => (
+            <CategoryChip key={interest} category={interest} />
+          ))}
+        </ChipCloud>
+      )}
+      <MutualFriends friends={mutualFriends} />
+      {events.length > 0 && <SectionTitle>Hosting soon</SectionTitle>}
+      {events.map((event) => (
+        <EventRow
+          key={event.id}
+          category={event.category}
+          title={event.title}
+          caption={dotted(describeStart(event, now), event.placeName)}
+          onPress={() => goTo('Event', { eventId: event.id })}
+        />
+      ))}
+    </>
+  );
+}

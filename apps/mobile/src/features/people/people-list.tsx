@@ -1,0 +1,49 @@
+import { PEOPLE_LIMITS } from '@hereabouts/contract';
+import type { ReactNode } from 'react';
+import { List } from '../../components/list';
+import { Loaded } from '../../components/loaded';
+import { LockedRows } from '../../components/locked-rows';
+import { loadNextPage, NextPage } from '../../components/next-page';
+import { space } from '../../core/theme';
+import { counted } from '../../core/words';
+import { NoMatches, NoPosition } from './no-people';
+import { PersonRow } from './person-row';
+import { usePeople, usePeopleFilters } from './use-people';
+
+function LockedPeople({ count }: { count: number }): ReactNode {
+  const more =
+    count < PEOPLE_LIMITS.lockedCount
+      ? counted(count, 'more person', 'more people')
+      : `${count}+ more people`;
+  return (
+    <LockedRows title={`${more} nearby`} actionLabel="See everyone with Premium" benefit="people" />
+  );
+}
+
+export function PeopleList(): ReactNode {
+  const query = usePeople();
+  const filters = usePeopleFilters();
+
+  return (
+    <Loaded query={query}>
+      {({ people, lockedCount, needsLocation }) => (
+        <List
+          // A new search starts at the top.
+          key={JSON.stringify(filters)}
+          aria-label="People nearby"
+          data={people}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <PersonRow person={item} />}
+          empty={needsLocation ? <NoPosition /> : <NoMatches />}
+          ListFooterComponent={
+            lockedCount > 0 ? <LockedPeople count={lockedCount} /> : <NextPage query={query} />
+          }
+          ListFooterComponentStyle={{ paddingTop: space.md }}
+          onEndReachedThreshold={1}
+          onEndReached={() => loadNextPage(query)}
+          onRefresh={query.refetch}
+        />
+      )}
+    </Loaded>
+  );
+}

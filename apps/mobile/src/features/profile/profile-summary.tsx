@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '../../components/avatar';
+import { Button } from '../../components/button';
+import { CategoryChip } from '../../components/category';
+import { ChipCloud } from '../../components/chip';
+import { MemberName } from '../../components/member-row';
+import { Tappable } from '../../components/tappable';
+import { Text } from '../../components/text';
+import { goTo } from '../../core/navigate';
+import { useMe } from '../../core/session-state';
+import { space } from '../../core/theme';
+
+export function ProfileSummary(): ReactNode {
+  const { id, displayName, age, bio, photoUrls, interests, verification } = useMe();
+  const member = {
+    displayName,
+    photoUrl: photoUrls[0] ?? null,
+    verified: verification === 'verified',
+  };
+
+  return (
+    <View style={styles.summary}>
+      <Tappable
+        aria-label="See your profile as others do"
+        onPress={() => goTo('Member', { userId: id })}
+      >
+        <Avatar member={member} size={104} />
+      </Tappable>
+      <MemberName member={member} age={age} variant="title" />
+      {!!bio && (
+        <Text tone="muted" centered numberOfLines={3}>
+          {bio}
+        </Text>
+      )}
+      <ChipCloud style={styles.interests}>
+        {interests.map((interest) => (
+          <CategoryChip key={interest} category={interest} />
+        ))}
+      </ChipCloud>
+      <Button
+        compact
+        kind="secondary"
+        label="Edit profile"
+        style={styles.edit}
+        onPress={() => goTo('EditProfile')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { alignItems: 'center', gap: 6 },
+  interests: { justifyContent: 'center' },
+  edit: { minWidth: 160 },
+});
