@@ -18,7 +18,8 @@ import { confirmBlock } from '../features/safety/block';
 import { openReport } from '../features/safety/report';
 
 function SafetyMenuButton({ member }: { member: Member }): ReactNode {
-  const report = (): void => openReport({ targetType: 'user', targetId: member.id, author: member });
+  const report = (): void =>
+    openReport({ targetType: 'user', targetId: member.id, author: member });
   async function block(): Promise<void> {
     if (await confirmBlock(member)) goBack();
   }

@@ -9,7 +9,9 @@ import { PeopleList } from '../features/people/people-list';
 import { SleepReminder } from '../features/profile/sleep-reminder';
 
 export function PeopleScreen(): ReactNode {
-  const isLocationOff = usePosition(({ status }) => status === 'unasked' || status === 'denied');
+  const isLocationOff = usePosition(({ status }) =>
+    ['unasked', 'denied', 'switched_off'].includes(status),
+  );
 
   if (isLocationOff) {
     return (

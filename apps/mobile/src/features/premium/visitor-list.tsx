@@ -1,3 +1,4 @@
+import type { Visit } from '@hereabouts/contract';
 import type { ReactNode } from 'react';
 import { Card } from '../../components/card';
 import { EmptyState } from '../../components/empty-state';
@@ -8,11 +9,16 @@ import { MemberRow } from '../../components/member-row';
 import { loadNextPage, NextPage } from '../../components/next-page';
 import { goTo } from '../../core/navigate';
 import { useMe } from '../../core/session-state';
+import { uniqueBy } from '../../core/unique-by';
 import { useNow } from '../../core/use-now';
 import { counted, describeAgo } from '../../core/words';
-import { useVisitors, visitKey } from './use-visitors';
+import { useVisitors } from './use-visitors';
 
 const UNLOCK_LABEL = 'See who with Premium';
+
+function visitKey({ member, visitedAt }: Visit): string {
+  return `${member.id} ${visitedAt}`;
+}
 
 function VisitorsTeaser({ weekCount }: { weekCount: number }): ReactNode {
   if (weekCount > 0) {
@@ -44,12 +50,17 @@ export function VisitorList(): ReactNode {
   const query = useVisitors();
   const { isPremium } = useMe();
   const now = useNow();
+  const weekCount = query.data?.pages[0]?.weekCount ?? 0;
 
   return (
     <Loaded query={query}>
-      {({ visitors, weekCount }) => (
+      {({ pages }) => (
         <List
-          data={visitors}
+          // A new visit pushes the others down, so one of them can turn up on two pages.
+          data={uniqueBy(
+            pages.flatMap(({ visitors }) => visitors),
+            visitKey,
+          )}
           keyExtractor={visitKey}
           renderItem={({ item }) => (
             <Card tight>
