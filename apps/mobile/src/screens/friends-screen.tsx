@@ -16,7 +16,8 @@ type Shown = 'friends' | 'received' | 'sent';
 export function FriendsScreen(): ReactNode {
   const { isPremium } = useMe();
   const waiting = useFriendRequestCount();
-  const [shown, setShown] = useState<Shown>(waiting > 0 ? 'received' : 'friends');
+  const [picked, setPicked] = useState<Shown>();
+  const shown = picked ?? (waiting > 0 ? 'received' : 'friends');
   const lists: { name: Shown; label: string }[] = [
     { name: 'friends', label: 'All friends' },
     { name: 'received', label: dotted('Requests', waiting > 0 && String(waiting)) },
@@ -33,7 +34,7 @@ export function FriendsScreen(): ReactNode {
               role="radio"
               label={label}
               selected={name === shown}
-              onPress={() => setShown(name)}
+              onPress={() => setPicked(name)}
             />
           ))}
         </ChipStrip>

@@ -20,13 +20,13 @@ export function PremiumRow(): ReactNode {
 }
 
 export function VisitorsRow(): ReactNode {
-  const { data } = useVisitors();
+  const visitors = useVisitors().data?.pages[0];
   useRefreshOnFocus(api.getVisitors);
   return (
     <Row
       icon="eye"
       title="Profile visitors"
-      caption={data && `${data.weekCount || 'None'} this week`}
+      caption={visitors && `${visitors.weekCount || 'None'} this week`}
       onPress={() => goTo('Visitors')}
     />
   );

@@ -3,8 +3,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { confirm } from '../../components/prompts';
+import { useDiscardGuard } from '../../components/use-discard-guard';
 import { showProblems } from '../../core/forms';
 import { call } from '../../core/http';
+import { goBack } from '../../core/navigate';
 import { refresh } from '../../core/queries';
 import { setMe } from '../../core/session';
 import { useMe } from '../../core/session-state';
@@ -35,7 +37,7 @@ interface ProfileForm {
   save: () => Promise<void>;
 }
 
-export function useProfileForm(onSaved: () => void): ProfileForm {
+export function useProfileForm(): ProfileForm {
   const me = useMe();
   const { displayName, bio, gender, interests, photoUrls, city } = me;
   const form = useForm<ProfileValues>({
@@ -43,10 +45,14 @@ export function useProfileForm(onSaved: () => void): ProfileForm {
     mode: 'onTouched',
     defaultValues: { displayName, bio, gender, interests, photoUrls, city },
   });
+  const leaveSaved = useDiscardGuard(form.formState.isDirty, 'Discard your changes?');
 
   const save = form.handleSubmit(async (values) => {
     if (!(await confirmMainPhoto(me, values))) return;
-    await saveProfile(values).then(onSaved, (error) => showProblems(form, error));
+    await saveProfile(values).then(
+      () => leaveSaved(goBack),
+      (error) => showProblems(form, error),
+    );
   });
   return { form, save };
 }
