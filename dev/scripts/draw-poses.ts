@@ -24,7 +24,10 @@ for (const [hand, gesture] of Object.entries(HANDS)) {
 }
 
 const face = await drawAvatar('Sam', posed([HANDS.wave], [MOUTHS.smile]));
-const { data, info } = await sharp(face).resize(400).toBuffer({ resolveWithObject: true });
+const { data, info } = await sharp(face)
+  .resize(390)
+  .extend({ top: 130, extendWith: 'copy' })
+  .toBuffer({ resolveWithObject: true });
 const uri = `data:image/jpeg;base64,${data.toString('base64')}`;
 const selfie = { width: info.width, height: info.height, uri };
 await writeFile('dev/stand-ins/selfie.json', `${JSON.stringify(selfie, null, 2)}\n`);

@@ -1,7 +1,7 @@
 import type { PoseCode } from '@hereabouts/contract';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Banner } from '../../components/banner';
 import { Button } from '../../components/button';
 import { Card } from '../../components/card';
@@ -14,7 +14,9 @@ import { useMe } from '../../core/session-state';
 import { radius, space } from '../../core/theme';
 import { VerificationPage } from './verification-page';
 
-const PICTURE_SIDE = 200;
+function usePictureSide(): number {
+  return Math.round(useWindowDimensions().height / 3);
+}
 
 interface Props {
   pose: PoseCode;
@@ -23,6 +25,7 @@ interface Props {
 
 export function PoseStep({ pose, onCameraAllowed }: Props): ReactNode {
   const { selfieCamera, system } = outside();
+  const side = usePictureSide();
   const wasRejected = useMe().verification === 'rejected';
   const access = useMutation({
     mutationFn: selfieCamera.requestAccess,
@@ -53,7 +56,10 @@ export function PoseStep({ pose, onCameraAllowed }: Props): ReactNode {
         />
       )}
       <View style={styles.lead}>
-        <PosePicture code={pose} style={styles.picture} />
+        <PosePicture
+          code={pose}
+          style={{ width: side, height: side, borderRadius: radius.sheet }}
+        />
         <View>
           <Text variant="heading" centered>
             Copy this pose
@@ -80,9 +86,10 @@ export function PoseStep({ pose, onCameraAllowed }: Props): ReactNode {
 }
 
 export function PoseSkeleton(): ReactNode {
+  const side = usePictureSide();
   return (
     <View accessible role="progressbar" aria-label="Loading" style={styles.lead}>
-      <Bone width={PICTURE_SIDE} height={PICTURE_SIDE} />
+      <Bone width={side} height={side} />
       <Bone width="50%" height={22} />
       <Bone width="65%" height={16} />
     </View>
@@ -90,6 +97,5 @@ export function PoseSkeleton(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  lead: { alignItems: 'center', gap: space.md, marginVertical: space.xs },
-  picture: { width: PICTURE_SIDE, height: PICTURE_SIDE, borderRadius: radius.sheet },
+  lead: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.md },
 });
