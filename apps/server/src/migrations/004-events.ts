@@ -23,7 +23,10 @@ export const events = `
     constraint never_overbooked check (participant_count <= max_participants),
     unique (host_id, client_id)
   );
-  create index on events using gist (pin) where status = 'scheduled';
+  -- Holds all that the map needs to count a busy area without reading the table.
+  create index on events using gist (pin)
+    include (id, host_id, category, visibility, location, start_at, finish_at)
+    where status = 'scheduled';
   create index on events (finish_at) where status = 'scheduled';
 
   create table participations (
