@@ -2,24 +2,13 @@ import type { EventView, NewEvent } from '@hereabouts/contract';
 import { type Context, inTransaction } from '../../core/context';
 import { Refusal } from '../../core/refusal';
 import type { Viewer } from '../../core/sessions';
+import { lockMember } from '../access/lock-member';
 import { createEventChat } from '../chat/membership';
 import { announceEvent } from './announce';
 import { replaceCover } from './cover';
 import { readEvent } from './event-view';
 import { toSchedule } from './schedule';
 import { toSite } from './site';
-
-/** Makes a retry wait for its first try, and a new event for a suspension or deletion under way. */
-async function lockHost(tx: Context, hostId: string): Promise<void> {
-  const { suspended, deletedAt } = await tx.db
-    .selectFrom('users')
-    .select(['suspended', 'deletedAt'])
-    .where('id', '=', hostId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow();
-  if (deletedAt) throw new Refusal('signed_out');
-  if (suspended) throw new Refusal('suspended');
-}
 
 async function findEarlierTry(
   tx: Context,
@@ -65,7 +54,11 @@ async function insertEvent(tx: Context, host: Viewer, fields: NewEvent): Promise
 
 export function createEvent(ctx: Context, host: Viewer, fields: NewEvent): Promise<EventView> {
   return inTransaction(ctx, async (tx) => {
-    await lockHost(tx, host.id);
+    // A retry waits here for its first try, and a new event for a suspension or deletion under way.
+    const { suspended, deletedAt } = await lockMember(tx, host.id);
+    if (deletedAt) throw new Refusal('signed_out');
+    if (suspended) throw new Refusal('suspended');
+
     const id = (await findEarlierTry(tx, host, fields)) ?? (await insertEvent(tx, host, fields));
     return readEvent(tx, host, id);
   });

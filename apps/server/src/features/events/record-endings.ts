@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { type Context, inTransaction } from '../../core/context';
 import type { Job } from '../../core/jobs';
 import { announceEvent } from './announce';
@@ -8,10 +9,10 @@ async function endBatch(tx: Context): Promise<number> {
   const due = tx.db
     .selectFrom('events')
     .select('id')
-    .where('status', '=', 'scheduled')
+    .where('status', '=', sql.lit('scheduled'))
     .where('finishAt', '<=', tx.now())
     .orderBy('finishAt')
-    .limit(BATCH_SIZE)
+    .limit(sql.lit(BATCH_SIZE))
     .forNoKeyUpdate()
     .skipLocked();
   const ended = await tx.db

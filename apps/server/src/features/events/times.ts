@@ -2,8 +2,6 @@ import { tzOffset } from '@date-fns/tz';
 import { addHours, subMinutes } from 'date-fns';
 import { withOffsetOf } from '../../core/zoned-time';
 
-export { withOffsetOf };
-
 /** Whether the clocks in `timeZone` read `wallClock` at `instant`, to the minute. */
 export function readsAs(wallClock: string, timeZone: string, instant: Date): boolean {
   return withOffsetOf(timeZone, instant).slice(0, 16) === wallClock.slice(0, 16);
