@@ -35,3 +35,14 @@ export async function chatsOf(member) {
 export function deleteMessage(member, { id }) {
   return member.call(api.deleteMessage, { params: { id } });
 }
+
+export async function readUpTo(member, { conversationId, seq }) {
+  await (await member.connect()).ask('message:read', { conversationId, seq });
+}
+
+/** Makes the two friends, and returns the id of their direct chat. */
+export async function chatBetween(member, other) {
+  await member.befriend(other);
+  const profile = await member.call(api.getMember, { params: { id: other.id } });
+  return profile.conversationId;
+}
