@@ -1,5 +1,5 @@
 import { api, type EventView } from '@hereabouts/contract';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type DataTag, type QueryKey, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { tell, useIsLive } from './live';
 import { goTo } from './navigate';
@@ -10,6 +10,10 @@ const GATHER_UPDATES_MS = 250;
 
 /** An id for each card or screen that shows an event, so an id can be here twice. */
 const onScreen: string[] = [];
+
+function keyOf(id: string): DataTag<QueryKey, EventView, Error> {
+  return queryFor(api.getEvent, { params: { id } }).queryKey;
+}
 
 function tellWhatIsOnScreen(): void {
   tell('event:watch', { eventIds: [...new Set(onScreen)] });
@@ -35,7 +39,7 @@ export function useEvent(id: string): UseQueryResult<EventView> {
 
 /** Shows the reply to a write at once, wherever the event is open. */
 export async function storeEvent(event: EventView): Promise<void> {
-  const { queryKey } = queryFor(api.getEvent, { params: { id: event.id } });
+  const queryKey = keyOf(event.id);
   // A read that began before the write would put the old state back.
   await queryClient.cancelQueries({ queryKey });
   queryClient.setQueryData(queryKey, event);
@@ -44,12 +48,16 @@ export async function storeEvent(event: EventView): Promise<void> {
 
 /** Opens an event that a list already holds, so that it shows at once, and offline too. */
 export function openEvent(event: EventView): void {
-  queryClient.setQueryData(queryFor(api.getEvent, { params: { id: event.id } }).queryKey, event);
+  queryClient.setQueryData(keyOf(event.id), event);
   goTo('Event', { eventId: event.id });
 }
 
+export function cachedEvent(id: string): EventView | undefined {
+  return queryClient.getQueryData(keyOf(id));
+}
+
 export function refreshEvent(id: string): Promise<void> {
-  return refreshKey(queryFor(api.getEvent, { params: { id } }).queryKey);
+  return refreshKey(keyOf(id));
 }
 
 /** Gathers `event:update`s, so that a burst of joins costs one refetch. */

@@ -14,6 +14,9 @@ import { describeDistance } from '../../core/words';
 import { openDirections } from './directions';
 import { describeProgress, describeSpan } from './schedule';
 
+/** Past this many characters, a title at full size would push the facts off a small screen. */
+const LONG_TITLE = 32;
+
 function describeArea(distanceKm: number | null): string {
   if (distanceKm === null) return 'Near its pin on the map';
   return distanceKm < 1 ? 'Less than 1 km away' : `About ${describeDistance(distanceKm)} away`;
@@ -55,7 +58,7 @@ export function EventFacts({ event }: { event: EventView }): ReactNode {
         {isInsideOfPrivate && <Chip icon="lock-closed" label="Private" />}
       </ChipCloud>
       <View style={styles.titleLine}>
-        <Text variant="title" style={styles.title}>
+        <Text variant={event.title.length > LONG_TITLE ? 'heading' : 'title'} style={styles.title}>
           {event.title}
         </Text>
         {event.detailsHidden && <Icon name="lock-closed" size={22} tone="muted" />}

@@ -8,8 +8,14 @@ import { Text } from '../../components/text';
 import { goTo } from '../../core/navigate';
 import { space } from '../../core/theme';
 import { NoteBubble } from './note-bubble';
-import { SeatSummary } from './seat-meter';
-import { describeFriendsGoing, describeSeatsLeft, isNearlyFull, speakSeats } from './words';
+import { SeatMeter, SeatSummary } from './seat-meter';
+import {
+  describeCount,
+  describeFriendsGoing,
+  describeSeatsLeft,
+  isNearlyFull,
+  speakSeats,
+} from './words';
 
 function GuestsCard({ event }: { event: EventView }): ReactNode {
   const caption = describeFriendsGoing(event.friendsGoing) ?? 'See the guest list';
@@ -19,18 +25,22 @@ function GuestsCard({ event }: { event: EventView }): ReactNode {
       aria-label={`${speakSeats(event)}. ${caption}`}
       onPress={() => goTo('Guests', { eventId: event.id })}
     >
-      <SeatSummary event={event}>
+      <View style={styles.line}>
         <AvatarStack members={event.participants} size={32} />
-      </SeatSummary>
-      <View style={styles.caption}>
+        <View style={styles.seats}>
+          <Text variant="strong">{describeCount(event)}</Text>
+          {isNearlyFull(event) && (
+            <Text variant="label" tone="waiting">
+              {describeSeatsLeft(event)}
+            </Text>
+          )}
+        </View>
+      </View>
+      <SeatMeter event={event} />
+      <View style={styles.line}>
         <Text variant="small" tone="muted" style={rowStyles.words}>
           {caption}
         </Text>
-        {isNearlyFull(event) && (
-          <Text variant="label" tone="waiting">
-            {describeSeatsLeft(event)}
-          </Text>
-        )}
         <Chevron />
       </View>
     </Card>
@@ -57,5 +67,6 @@ export function Attendance({ event }: { event: EventView }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  caption: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  seats: { flex: 1, alignItems: 'flex-end' },
 });

@@ -14,8 +14,8 @@ function describeFailure(error: Error): string {
   return hasCode(error, 'event_full') ? 'Someone just took the last seat.' : describeError(error);
 }
 
-function describeObstacle(hasSeat: boolean, isOnline: boolean): string | null {
-  if (!hasSeat) return 'You can join as soon as a seat opens.';
+function describeObstacle(hasRoom: boolean, isOnline: boolean): string | null {
+  if (!hasRoom) return 'A seat opens here as soon as someone leaves.';
   return isOnline ? null : 'You’re offline. Connect to join.';
 }
 
@@ -23,7 +23,8 @@ function describeObstacle(hasSeat: boolean, isOnline: boolean): string | null {
 export function JoinButton({ event }: { event: EventView }): ReactNode {
   const { id } = event;
   const isOnline = useIsOnline();
-  const hasSeat = !isFull(event);
+  const hasRoom = !isFull(event);
+  const canJoin = hasRoom && isOnline;
   const { mutate, isPending, error, reset } = useMutation({
     mutationFn: () => changeEvent(id, call(api.joinEvent, { params: { id } })),
     // Said beside the button. If the join landed after all, both are gone by then.
@@ -31,10 +32,15 @@ export function JoinButton({ event }: { event: EventView }): ReactNode {
   });
 
   const failure = error && describeFailure(error);
-  useOnChange(failure, () => failure && AccessibilityInfo.announceForAccessibility(failure));
-  useOnChange(hasSeat && isOnline, (wasOpen) => !wasOpen && error && reset());
+  useOnChange(failure, () => {
+    if (failure) AccessibilityInfo.announceForAccessibility(failure);
+  });
+  // A freed seat or a new connection makes the last failure old news.
+  useOnChange(canJoin, () => {
+    if (canJoin && failure) reset();
+  });
 
-  const hint = (isOnline && failure) || describeObstacle(hasSeat, isOnline);
+  const hint = (isOnline && failure) || describeObstacle(hasRoom, isOnline);
   const invitation = event.visibility === 'private' ? 'Request to join' : 'Join';
 
   return (
@@ -45,9 +51,9 @@ export function JoinButton({ event }: { event: EventView }): ReactNode {
         </Text>
       )}
       <Button
-        label={hasSeat ? invitation : 'Full'}
+        label={hasRoom ? invitation : 'Full'}
         busy={isPending}
-        disabled={!hasSeat || !isOnline}
+        disabled={!canJoin}
         onPress={() => mutate()}
       />
     </>

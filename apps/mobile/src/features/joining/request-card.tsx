@@ -32,7 +32,7 @@ export function RequestCard({ event, request, now, onAnswered }: Props): ReactNo
   const { member, age, mutualFriendCount, sharedInterests, note, answer } = request;
   const caption = dotted(
     mutualFriendCount > 0 && counted(mutualFriendCount, 'mutual friend'),
-    describeAgo(request.requestedAt, now),
+    `Asked ${describeAgo(request.requestedAt, now)}`,
   );
 
   return (

@@ -1,4 +1,4 @@
-import { type EventView, isFull, type Seats } from '@hereabouts/contract';
+import type { EventView, Seats } from '@hereabouts/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
@@ -18,24 +18,21 @@ export function SeatMeter({ event }: { event: Seats }): ReactNode {
 
   return (
     <View aria-hidden style={styles.track}>
-      <Animated.View style={[styles.taken, isFull(event) && styles.full, filling]} />
+      <Animated.View style={[styles.taken, filling]} />
     </View>
   );
 }
 
-/** "1 seat left" or else `children`, then the count, over the meter. */
-export function SeatSummary(props: { event: EventView; children?: ReactNode }): ReactNode {
-  const { event, children } = props;
+/** "1 seat left" and the count, over the meter. */
+export function SeatSummary({ event }: { event: EventView }): ReactNode {
   const styles = useStyles();
 
   return (
     <>
       <View accessible aria-label={speakSeats(event)} style={styles.line}>
-        {children ?? (
-          <Text variant="strong" tone={isNearlyFull(event) ? 'waiting' : 'text'}>
-            {event.status === 'scheduled' ? describeSeatsLeft(event) : 'Guests'}
-          </Text>
-        )}
+        <Text variant="strong" tone={isNearlyFull(event) ? 'waiting' : 'text'}>
+          {event.status === 'scheduled' ? describeSeatsLeft(event) : 'Guests'}
+        </Text>
         <Text variant="strong">{describeCount(event)}</Text>
       </View>
       <SeatMeter event={event} />
@@ -58,5 +55,4 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.outline,
   },
   taken: { height: '100%', borderRadius: radius.pill, backgroundColor: colors.accent },
-  full: { backgroundColor: colors.waiting },
 }));

@@ -1,6 +1,6 @@
 import { api } from '@hereabouts/contract';
 import { useMemo } from 'react';
-import { useEventUpdates } from '../../core/events';
+import { cachedEvent, useEventUpdates } from '../../core/events';
 import { forgetWhatWasSeen } from '../../core/forget';
 import { usePlans } from '../../core/plans';
 import { refresh } from '../../core/queries';
@@ -9,14 +9,17 @@ import { useOnChange } from './use-on-change';
 
 /** Keeps the member's plans live, whichever screen is open. */
 export function usePlanSync(): void {
-  const { data, hasNextPage, isFetching } = usePlans('upcoming');
+  const { data, hasNextPage } = usePlans('upcoming');
   const plans = useMemo(() => data?.pages.flatMap((page) => page.events) ?? [], [data]);
+
+  function mayBePlan(eventId: string): boolean {
+    const isListed = plans.some(({ id }) => id === eventId);
+    return isListed || hasNextPage || !!cachedEvent(eventId)?.participation;
+  }
 
   // Most updates are about strangers' events on the map, and those change no plan.
   useEventUpdates((eventIds) => {
-    const knowsEveryPlan = !hasNextPage && !isFetching;
-    if (!knowsEveryPlan || plans.some(({ id }) => eventIds.includes(id)))
-      void refresh(api.getPlans);
+    if (eventIds.some(mayBePlan)) void refresh(api.getPlans);
   });
 
   // The server's word to forget a private event reaches only an app that is connected just then.
