@@ -1,10 +1,14 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 
+// Only the database's address may leave its port out.
+const POSTGRES_PORT = 5432;
+
 /** A relay on this machine that stands for the network in front of a server, and can fail. */
 export class Link {
   sockets = new Set();
   isCut = false;
+  held = null;
   swallows = { requests: false, replies: false };
 
   static async to(serverUrl) {
@@ -18,14 +22,17 @@ export class Link {
 
   carry(near, { hostname, port }) {
     if (this.isCut) return near.destroy();
-    const far = connect(Number(port), hostname);
+    const far = connect(Number(port || POSTGRES_PORT), hostname);
 
     for (const [from, to, direction] of [
       [near, far, 'requests'],
       [far, near, 'replies'],
     ]) {
       this.sockets.add(from.setNoDelay());
-      from.on('data', (bytes) => this.swallows[direction] || to.write(bytes));
+      from.on('data', (bytes) => {
+        if (this.held) this.held.push(() => to.write(bytes));
+        else if (!this.swallows[direction]) to.write(bytes);
+      });
       from.on('error', () => to.destroy());
       from.on('close', () => this.sockets.delete(from) && to.end());
     }
@@ -40,6 +47,17 @@ export class Link {
   /** Connections stay open, but nothing more arrives in `direction`: `requests` or `replies`. */
   swallow(direction) {
     this.swallows[direction] = true;
+  }
+
+  /** Holds back everything, both ways, while `action` runs. Nothing is lost. */
+  async delayDuring(action) {
+    const held = (this.held = []);
+    try {
+      await action();
+    } finally {
+      this.held = null;
+      for (const deliver of held) deliver();
+    }
   }
 
   /** Connections that lost bytes cannot go on, so they end here. */

@@ -7,7 +7,7 @@ import { Phone } from './phone';
 export * from './gestures';
 
 /** A phone with the real app, and a real server for it to talk to, both emptied between tests. */
-export function setUpPhone() {
+export function setUpPhone(serverEnvironment) {
   const world = new World();
   const phone = new Phone();
   let server;
@@ -17,7 +17,7 @@ export function setUpPhone() {
     configure({ asyncUtilTimeout: 20_000 });
     // Replies and socket events arrive when they will, so there is no `act` to wrap them in.
     globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-    server = await startServerProcess();
+    server = await startServerProcess(serverEnvironment);
     link = await Link.to(server.url);
     world.attach(server.url);
   });
