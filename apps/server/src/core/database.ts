@@ -25,7 +25,10 @@ types.setTypeParser(pg.types.builtins.INT8, Number);
 // A birth date is a calendar date. As a Date it would shift with the server's time zone.
 types.setTypeParser(pg.types.builtins.DATE, String);
 
-export function openDatabase(url: string, log: FastifyBaseLogger): { db: Database; pool: pg.Pool } {
+export function openDatabase(
+  url: string,
+  log: Pick<FastifyBaseLogger, 'warn'>,
+): { db: Database; pool: pg.Pool } {
   const pool = new pg.Pool({
     connectionString: url,
     max: POOL_SIZE,
