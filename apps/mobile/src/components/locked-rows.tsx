@@ -8,7 +8,13 @@ import { Button } from './button';
 import { Text } from './text';
 
 const ROW_HEIGHT = 86;
-const HUES: Category[] = ['travel_exploring', 'shopping', 'health_wellness'];
+const HUES: Category[] = [
+  'travel_exploring',
+  'shopping',
+  'health_wellness',
+  'food_drink',
+  'nightlife',
+];
 
 interface SmudgeProps {
   color: string;
@@ -26,18 +32,20 @@ interface Props {
   title: string;
   actionLabel: string;
   benefit: PremiumBenefit;
+  rowCount: 3 | 5;
 }
 
 /** Stands for the people whom Premium would show. No real member is under the blur. */
-export function LockedRows({ title, actionLabel, benefit }: Props): ReactNode {
+export function LockedRows({ title, actionLabel, benefit, rowCount }: Props): ReactNode {
   const styles = useStyles();
   const { colors, categories } = useTheme();
+  const minHeight = rowCount * (ROW_HEIGHT + space.md) - space.md;
 
   return (
-    <View style={styles.teaser}>
+    <View style={[styles.teaser, { minHeight }]}>
       <View aria-hidden style={[StyleSheet.absoluteFill, styles.rows]}>
-        {HUES.map((hue, index) => (
-          <View key={hue} style={[styles.row, { opacity: 0.6 - index * 0.2 }]}>
+        {HUES.slice(0, rowCount).map((hue, index) => (
+          <View key={hue} style={[styles.row, { opacity: 0.6 * (1 - index / rowCount) }]}>
             <Smudge color={categories[hue]} width={32} height={32} />
             <View style={styles.lines}>
               <Smudge color={colors.outline} width="45%" height={2} />
@@ -56,7 +64,6 @@ export function LockedRows({ title, actionLabel, benefit }: Props): ReactNode {
 
 const useStyles = themedStyles(({ colors }) => ({
   teaser: {
-    minHeight: HUES.length * (ROW_HEIGHT + space.md) - space.md,
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.md,

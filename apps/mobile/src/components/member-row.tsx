@@ -22,7 +22,9 @@ export function MemberName({ member, age, variant = 'strong' }: NameProps): Reac
       <Text variant={variant} numberOfLines={1} style={styles.shrinks}>
         {member.displayName}
       </Text>
-      {age !== undefined && <Text variant={variant} role="none">{`, ${age}`}</Text>}
+      {age !== undefined && (
+        <Text variant={variant} role="none" style={styles.age}>{`, ${age}`}</Text>
+      )}
       {member.verified && (
         <View accessible role="img" aria-label="Verified" style={styles.badge}>
           <Icon
@@ -78,5 +80,6 @@ export function MemberRow(props: RowProps): ReactNode {
 const styles = StyleSheet.create({
   name: { maxWidth: '100%', flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
   shrinks: { flexShrink: 1 },
+  age: { flexShrink: 0 },
   badge: { marginLeft: 5 },
 });

@@ -48,7 +48,10 @@ export function MemberScreen({ route }: ScreenProps<'Member'>): ReactNode {
   const header = isMe ? (
     <Header title="Your profile" subtitle="As others see it" />
   ) : (
-    <Header title="Profile" action={member && <SafetyMenuButton member={member} />} />
+    <Header
+      title={member?.displayName ?? 'Profile'}
+      action={member && <SafetyMenuButton member={member} />}
+    />
   );
   const footer = isMe ? (
     <Button kind="secondary" label="Edit profile" onPress={() => goTo('EditProfile')} />

@@ -32,7 +32,7 @@ export function PrivacyScreen(): ReactNode {
           <Row
             icon="lock-closed"
             title="Never your exact spot"
-            caption="We store your position only to about 500 m, and never show it on a map."
+            caption="Your position is rounded to about 500 metres, and never shown on a map."
           />
         </Card>
       </Scroll>

@@ -21,7 +21,12 @@ function LockedPeople({ count }: { count: number }): ReactNode {
       ? counted(count, 'more person', 'more people')
       : `${count}+ more people`;
   return (
-    <LockedRows title={`${more} nearby`} actionLabel="See everyone with Premium" benefit="people" />
+    <LockedRows
+      title={`${more} nearby`}
+      actionLabel="See everyone with Premium"
+      benefit="people"
+      rowCount={3}
+    />
   );
 }
 

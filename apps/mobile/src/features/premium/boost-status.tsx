@@ -44,11 +44,11 @@ export function BoostStatus({ boost }: { boost: BoostState }): ReactNode {
       ) : (
         <>
           <Text variant="heading" centered>
-            {describeBoost(boost)}
+            {boost.phase === 'spent' ? describeBoost(boost) : 'Be first in People'}
           </Text>
           <Text tone="muted" centered>
-            People near you see you first. Premium has one boost every {BOOST_LIMITS.everyHours}{' '}
-            hours.
+            A boost puts you at the top for {BOOST_LIMITS.minutes} minutes. Premium has one every
+            day.
           </Text>
         </>
       )}

@@ -23,7 +23,7 @@ function visitKey({ member, visitedAt }: Visit): string {
 function VisitorsTeaser({ weekCount }: { weekCount: number }): ReactNode {
   if (weekCount > 0) {
     const title = `${counted(weekCount, 'person', 'people')} visited this week`;
-    return <LockedRows title={title} actionLabel={UNLOCK_LABEL} benefit="visitors" />;
+    return <LockedRows title={title} actionLabel={UNLOCK_LABEL} benefit="visitors" rowCount={5} />;
   }
   return (
     <EmptyState
