@@ -6,37 +6,60 @@ import {
   type MapQuery,
   type Point,
 } from '@hereabouts/contract';
-import { type RawBuilder, sql } from 'kysely';
+import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
+import type { Context } from '../../core/context';
 import { isAnyOf } from '../../core/sql';
-import { canSeeEvent, canSeeEventDetails } from '../access/events';
+import type { Tables } from '../../core/tables';
+import type { EventRow } from '../../core/tables/events';
+import { canSeeEvent, canSeeEventDetails, isGoing } from '../access/events';
 import { splitAt180 } from './split-bounds';
 
-/** Where this viewer sees a row of `events`: an outsider gets a private event's coarse point. */
-export function shownPoint(viewerId: string): RawBuilder<Point> {
-  return sql`(case when ${canSeeEventDetails(viewerId)} then events.location else events.pin end)`;
+interface ShownRow extends EventRow {
+  /** Where this viewer sees the event: an outsider gets a private event's coarse point. */
+  spot: Point;
+  seesDetails: boolean;
+  isGoing: boolean;
 }
 
-function isWithin(point: RawBuilder<unknown>, bounds: Bounds, margin = 0): RawBuilder<boolean> {
+export type EventsOnMap = SelectQueryBuilder<Tables & { shown: ShownRow }, 'shown', object>;
+
+function isWithin(column: string, bounds: Bounds, margin = 0): RawBuilder<boolean> {
   const inEachBox = splitAt180(bounds).map(
-    ({ west, south, east, north }) =>
-      sql`${point} <@ box(point(${west - margin}, ${south - margin}), point(${east + margin}, ${north + margin}))`,
+    ({ west, south, east, north }) => sql`${sql.ref(column)} <@ box(
+      point(${west - margin}, ${south - margin}), point(${east + margin}, ${north + margin})
+    )`,
   );
   return sql`(${sql.join(inEachBox, sql` or `)})`;
 }
 
-/** Whether a row of `events` belongs on this viewer's map. */
-export function isOnMap(viewerId: string, query: MapQuery, now: Date): RawBuilder<boolean> {
-  const { bbox, categories, when, timeZone } = query;
-  const horizon = horizonOf(when, new TZDate(now, timeZone));
+/** The events on this viewer's map, to select from. PostgreSQL skips the columns that go unused. */
+export function eventsOnMap(
+  ctx: Context,
+  viewerId: string,
+  query: MapQuery & { ids?: string[] },
+): EventsOnMap {
+  const { bbox, categories, when, timeZone, ids } = query;
+  const horizon = horizonOf(when, new TZDate(ctx.now(), timeZone));
+  const seesDetails = canSeeEventDetails(viewerId);
 
-  const conditions = [
-    sql`events.status = 'scheduled' and events.finish_at > ${now}`,
+  let nearby = ctx.db
+    .selectFrom('events')
+    .selectAll()
+    .select([
+      sql<Point>`case when ${seesDetails} then location else pin end`.as('spot'),
+      seesDetails.as('seesDetails'),
+      isGoing(viewerId).as('isGoing'),
+    ])
+    .where('status', '=', sql.lit('scheduled'))
+    .where('finishAt', '>', ctx.now())
     // The index knows only `pin`, which is at most half a cell from the point that a guest sees.
-    isWithin(sql`events.pin`, bbox, GRID_DEGREES / 2),
-    isWithin(shownPoint(viewerId), bbox),
-    canSeeEvent(viewerId),
-  ];
-  if (categories.length > 0) conditions.push(isAnyOf('events.category', categories));
-  if (horizon) conditions.push(sql`events.start_at < ${horizon}`);
-  return sql`${sql.join(conditions, sql` and `)}`;
+    .where(isWithin('pin', bbox, GRID_DEGREES / 2))
+    .where(canSeeEvent(viewerId))
+    // Keeps this a step of its own. Merged with the next, it would work out `spot` at every use.
+    .offset(sql.lit(0));
+  if (categories.length > 0) nearby = nearby.where(isAnyOf('category', categories));
+  if (horizon) nearby = nearby.where('startAt', '<', horizon);
+  if (ids) nearby = nearby.where(isAnyOf('id', ids));
+
+  return ctx.db.selectFrom(nearby.as('shown')).where(isWithin('spot', bbox));
 }
