@@ -5,7 +5,12 @@ import { LAYERS, SOURCE_ZOOM, type StreetTile, TILE_UNITS } from './maps-layers'
 
 const TILE_POINTS = 256;
 
-function drawStreets(pen: CanvasRenderingContext2D, tile: StreetTile, colors: MapColors): void {
+function drawStreets(
+  pen: CanvasRenderingContext2D,
+  tile: StreetTile,
+  colors: MapColors,
+  zoom: number,
+): void {
   pen.clip(new Path2D(`M0 0H${TILE_UNITS}V${TILE_UNITS}H0z`));
   pen.fillStyle = colors.land;
   pen.fillRect(0, 0, TILE_UNITS, TILE_UNITS);
@@ -16,7 +21,8 @@ function drawStreets(pen: CanvasRenderingContext2D, tile: StreetTile, colors: Ma
     const path = new Path2D(tile.paths[name]);
     if (width) {
       pen.strokeStyle = colors[name];
-      pen.lineWidth = width;
+      // Roads widen more slowly than the map grows.
+      pen.lineWidth = width * 0.8 ** (zoom - SOURCE_ZOOM);
       pen.stroke(path);
     } else {
       pen.fillStyle = colors[name];
@@ -52,7 +58,7 @@ export class Streets extends GridLayer {
       pen.save();
       pen.translate(left, top);
       pen.scale(sourcePixels / TILE_UNITS, sourcePixels / TILE_UNITS);
-      drawStreets(pen, tile, this.colors);
+      drawStreets(pen, tile, this.colors, z);
       pen.restore();
     }
     return canvas;

@@ -48,10 +48,10 @@ export function createTestMaps() {
     );
   }
 
-  function TestMarker({ point, label, onPress, children }) {
-    drawMarker(label, point);
+  function TestMarker({ label, onPress, children }) {
+    drawMarker(label);
     return (
-      <Pressable role="button" aria-label={label} testID="marker" onPress={onPress}>
+      <Pressable role="button" aria-label={label} onPress={onPress}>
         {children}
       </Pressable>
     );
@@ -60,7 +60,7 @@ export function createTestMaps() {
   return {
     Map: TestMap,
     Marker: TestMarker,
-    /** Called with the label and point of a marker each time that it renders. */
+    /** Called with the label of a marker each time that it renders. */
     drawMarker,
     camera: () => open.at(-1).getCamera(),
     /** The member slides the map to `centre`, and perhaps pinches it to `zoom`. */

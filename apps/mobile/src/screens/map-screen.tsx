@@ -1,22 +1,20 @@
 import type { Point } from '@hereabouts/contract';
 import { selectionAsync } from 'expo-haptics';
 import { type ReactNode, useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
-import { OfflineBanner } from '../components/banner';
 import { goTo } from '../core/navigate';
 import { outside } from '../core/outside';
 import { cameraOn } from '../core/place-camera';
 import { usePosition } from '../core/position';
 import { EventPreview } from '../features/joining/event-preview';
 import { EventsHere } from '../features/map/events-here';
-import { FilterChips } from '../features/map/filter-chips';
 import { isFiltering, NO_FILTERS, STARTING_FILTERS } from '../features/map/filters';
 import { whatIsHere } from '../features/map/here';
 import { useHereSheetReach } from '../features/map/here-sheet';
-import { LocationBanner } from '../features/map/location-banner';
 import { MapButtons } from '../features/map/map-buttons';
-import { MapSearch, useSearchReach } from '../features/map/map-search';
+import { MapHeader, useHeaderReach } from '../features/map/map-header';
+import { MapSearch } from '../features/map/map-search';
 import { Markers } from '../features/map/markers';
 import { PreviewSheet } from '../features/map/preview-sheet';
 import { useCamera } from '../features/map/use-camera';
@@ -30,8 +28,8 @@ export function MapScreen(): ReactNode {
   const { content, query } = useMapContent(area, filters);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const ownPosition = usePosition(({ point }) => point);
-  const cardTop = useSharedValue(Infinity);
-  const padding = { top: useSearchReach(), bottom: useHereSheetReach() };
+  const cardTop = useSharedValue(useWindowDimensions().height);
+  const padding = { top: useHeaderReach(), bottom: useHereSheetReach() };
   const { centre, zoom } = viewport ?? initialCamera;
 
   const select = useCallback(
@@ -66,6 +64,7 @@ export function MapScreen(): ReactNode {
           />
         )}
       </maps.Map>
+      <MapHeader filters={filters} onFilter={setFilters} onTurnOnLocation={findMe} />
       <MapButtons bottom={padding.bottom} cardTop={cardTop} onLocate={findMe} onCreate={create} />
       {selectedId ? (
         <PreviewSheet top={cardTop} onClose={deselect}>
@@ -80,11 +79,13 @@ export function MapScreen(): ReactNode {
           onZoomTo={fit}
         />
       )}
-      <MapSearch near={centre} onChoose={(place) => moveTo(cameraOn(place))}>
-        <FilterChips filters={filters} onChange={setFilters} />
-        <OfflineBanner />
-        <LocationBanner onTurnOn={findMe} />
-      </MapSearch>
+      <MapSearch
+        near={centre}
+        onChoose={(place) => {
+          deselect();
+          moveTo(cameraOn(place));
+        }}
+      />
     </View>
   );
 }

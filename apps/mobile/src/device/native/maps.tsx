@@ -1,4 +1,11 @@
-import { type ReactNode, useEffect, useImperativeHandle, useRef, useState } from 'react';
+import {
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapView, { Marker, PROVIDER_GOOGLE, type Provider } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -10,39 +17,34 @@ import { GOOGLE_STYLES } from './maps-style';
 const CENTRED = { x: 0.5, y: 0.5 };
 const DRAWING_TIME_MS = 300;
 
-interface SizedMapProps extends MapProps {
+interface SizedMapProps extends Omit<MapProps, 'ref'> {
   provider: Provider;
   width: number;
+  /** The last place that the map was asked to move to. */
+  destination: Camera | null;
 }
 
 function SizedMap(props: SizedMapProps): ReactNode {
-  const { ref, provider, width, initialCamera, padding, ownPosition } = props;
+  const { provider, width, initialCamera, destination, padding, ownPosition } = props;
   const { onSettle, onPress, children } = props;
   const { scheme } = useTheme();
   const reducesMotion = useReducedMotion();
   const map = useRef<MapView>(null);
-  const earlyMove = useRef<Camera | null>(null);
-  const [initialRegion] = useState(() => toRegion(initialCamera, width));
+  const [initialRegion] = useState(() => toRegion(destination ?? initialCamera, width));
   const [isReady, setIsReady] = useState(false);
 
-  function glideTo(camera: Camera): void {
-    map.current?.animateToRegion(toRegion(camera, width), reducesMotion ? 0 : motionMs.camera);
-  }
-
-  useImperativeHandle(ref, () => ({
-    moveTo(camera) {
-      if (isReady) glideTo(camera);
-      else earlyMove.current = camera;
-    },
-  }));
+  const glideTo = useEffectEvent((camera: Camera) =>
+    map.current?.animateToRegion(toRegion(camera, width), reducesMotion ? 0 : motionMs.camera),
+  );
+  useEffect(() => {
+    if (isReady && destination) glideTo(destination);
+  }, [isReady, destination]);
 
   function start(): void {
-    // Android says "ready" again when the map comes back on screen.
     if (isReady) return;
     setIsReady(true);
-    // Not every provider reports its first region, so a square around it stands in until one does.
+    // A provider may not report its first region, so a square around it stands in until one does.
     onSettle(toViewport({ ...initialRegion, latitudeDelta: initialRegion.longitudeDelta }, width));
-    if (earlyMove.current) glideTo(earlyMove.current);
   }
 
   return (
@@ -77,8 +79,11 @@ function SizedMap(props: SizedMapProps): ReactNode {
 }
 
 /** A zoom becomes a region by way of the map's width, so the map waits until that is known. */
-function MeasuredMap(props: Omit<SizedMapProps, 'width'>): ReactNode {
+function MeasuredMap({ ref, ...props }: MapProps & { provider: Provider }): ReactNode {
   const [width, setWidth] = useState(0);
+  const [destination, setDestination] = useState<Camera | null>(null);
+  useImperativeHandle(ref, () => ({ moveTo: (camera) => setDestination({ ...camera }) }));
+
   return (
     <View
       style={StyleSheet.absoluteFill}
@@ -86,7 +91,7 @@ function MeasuredMap(props: Omit<SizedMapProps, 'width'>): ReactNode {
         if (layout.width > 0) setWidth(layout.width);
       }}
     >
-      {width > 0 && <SizedMap {...props} width={width} />}
+      {width > 0 && <SizedMap {...props} width={width} destination={destination} />}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { type ReactNode, useMemo, useState } from 'react';
+import { View } from 'react-native';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { TextButton } from '../../components/button';
@@ -11,7 +11,7 @@ import { Tappable } from '../../components/tappable';
 import { Text } from '../../components/text';
 import { radius, space, themedStyles } from '../../core/theme';
 import { useAndroidBack } from '../../core/use-android-back';
-import { useSearchReach } from './map-search';
+import { useHeaderReach } from './map-header';
 
 const HEADER_HEIGHT = 60;
 const MAP_LEFT_SHOWING = 64;
@@ -34,7 +34,9 @@ export function HereSheet({
   children,
 }: Summary & { children: ReactNode }): ReactNode {
   const styles = useStyles();
-  const openHeight = useWindowDimensions().height - useSearchReach() - MAP_LEFT_SHOWING;
+  const topInset = useHeaderReach() + MAP_LEFT_SHOWING;
+  const reach = useHereSheetReach();
+  const snapPoints = useMemo(() => [reach, '100%'], [reach]);
   const [isOpen, setIsOpen] = useState(false);
   const [isLifted, setIsLifted] = useState(false);
   const openness = useSharedValue(0);
@@ -51,7 +53,8 @@ export function HereSheet({
     <BottomSheet
       accessible={false}
       index={isOpen ? 1 : 0}
-      snapPoints={[useHereSheetReach(), openHeight]}
+      snapPoints={snapPoints}
+      topInset={topInset}
       enableDynamicSizing={false}
       animatedIndex={openness}
       handleComponent={null}
@@ -81,12 +84,15 @@ export function HereSheet({
   );
 }
 
-const useStyles = themedStyles(({ colors, shadow }) => ({
+const useStyles = themedStyles(({ colors }) => ({
   ground: {
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.page,
-    boxShadow: `0 0 0 1px ${colors.outline}, ${shadow}`,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.outline,
+    marginHorizontal: -1,
   },
   handle: {
     position: 'absolute',

@@ -15,20 +15,18 @@ import { useAndroidBack } from '../../core/use-android-back';
 
 const PROMPT = 'Search a city or place';
 
-/** How far the search bar and the chips reach down from the top of the screen. */
+/** How far the search bar reaches down from the top of the screen. */
 export function useSearchReach(): number {
-  return useSafeAreaInsets().top + space.md + size.mainButton + space.xs + size.touch;
+  return useSafeAreaInsets().top + space.md + size.mainButton + space.xs;
 }
 
 interface Props {
   near: Point;
   onChoose: (place: Place) => void;
-  /** What lies under the bar while no one is searching. */
-  children: ReactNode;
 }
 
 /** The bar over the map. While it is in use, a page of results covers the map. */
-export function MapSearch({ near, onChoose, children }: Props): ReactNode {
+export function MapSearch({ near, onChoose }: Props): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const paddingTop = useSafeAreaInsets().top + space.md;
@@ -73,7 +71,7 @@ export function MapSearch({ near, onChoose, children }: Props): ReactNode {
         />
         {text !== '' && <IconButton icon="close" label="Clear" onPress={() => setText('')} />}
       </Glass>
-      {isSearching ? (
+      {isSearching && (
         <Scroll contentContainerStyle={{ paddingBottom }}>
           {text === '' && (
             <Text tone="muted" centered>
@@ -89,8 +87,6 @@ export function MapSearch({ near, onChoose, children }: Props): ReactNode {
             }}
           />
         </Scroll>
-      ) : (
-        children
       )}
     </View>
   );
@@ -100,10 +96,10 @@ const useStyles = themedStyles(({ colors, shadow }) => ({
   layer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   page: { backgroundColor: colors.page, pointerEvents: 'auto' },
   bar: {
+    height: size.mainButton,
     flexDirection: 'row',
     alignItems: 'center',
     marginHorizontal: space.gutter,
-    marginBottom: space.xs,
     paddingHorizontal: space.xs,
     borderRadius: radius.card,
     boxShadow: shadow,
@@ -112,7 +108,8 @@ const useStyles = themedStyles(({ colors, shadow }) => ({
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: size.mainButton - 2,
+    height: '100%',
+    paddingVertical: 0,
     color: colors.text,
     fontFamily: fonts.regular,
     fontSize: typeScale.body.fontSize,

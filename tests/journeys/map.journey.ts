@@ -1,0 +1,62 @@
+import { expect } from '@playwright/test';
+import { tap, test } from './fixtures';
+
+const LIBRARY = { latitude: 41.8763, longitude: -87.6282 };
+const SIXTY_METRES_NORTH = { ...LIBRARY, latitude: 41.87684 };
+
+/** Drags from near the top of `locator`, by `distance` down the screen. */
+async function swipe(page, locator, distance) {
+  await locator.hover({ position: { x: 100, y: 8 } });
+  const { x, y } = await locator.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + 100, y + distance, { steps: 12 });
+  await page.mouse.up();
+}
+
+test('a cluster zooms to the street, where each fanned pin can be tapped', async ({
+  world,
+  openApp,
+}) => {
+  const [host, viewer] = await world.members(2);
+  const titles = Array.from({ length: 15 }, (_, index) => `Table ${index + 1}`);
+  for (const [index, title] of titles.entries()) {
+    await host.createEvent({ title, location: index < 12 ? LIBRARY : SIXTY_METRES_NORTH });
+  }
+  const page = await openApp(viewer);
+  const card = page.getByTestId('preview-card');
+
+  await tap(page, 'Zoom to 15 events');
+
+  for (const title of titles) {
+    await tap(page, `${title}, Food & Drink`);
+    await expect(card.getByText(title, { exact: true })).toBeVisible();
+  }
+});
+
+test('a swipe down closes the card', async ({ world, openApp }) => {
+  const [host, viewer] = await world.members(2);
+  await host.createEvent({ title: 'Chess' });
+  const page = await openApp(viewer);
+  const card = page.getByTestId('preview-card');
+  await tap(page, 'Chess, Food & Drink');
+  await expect(card.getByText('Chess')).toBeVisible();
+
+  await swipe(page, card, 220);
+
+  await expect(card).toBeHidden();
+  await expect(page.getByText('1 event here')).toBeInViewport();
+});
+
+test('pulling the sheet up lists the events, and a row opens its event', async ({
+  world,
+  openApp,
+}) => {
+  const [host, viewer] = await world.members(2);
+  await host.createEvent({ title: 'Chess', description: 'Bring a board.' });
+  const page = await openApp(viewer);
+
+  await swipe(page, page.getByRole('button', { name: '1 event here' }), -400);
+  await page.getByText('Chess').click();
+
+  await expect(page.getByText('Bring a board.')).toBeVisible();
+});
