@@ -78,3 +78,24 @@ test('an empty map without location, then offline', async ({ world, openApp }) =
   await expect(page.getByText('Offline', { exact: true })).toBeVisible();
   await shoot(page, 'map-offline');
 });
+
+test('a city with too many events for pins', async ({ world, openApp }) => {
+  const hosts = await world.members(20);
+  await Promise.all(
+    hosts.map(async (host, row) => {
+      for (let column = 0; column < 27; column++) {
+        const location = {
+          latitude: 41.86 + row ** 2 / 7000,
+          longitude: -87.62 - column ** 2 / 16_000,
+        };
+        await host.createEvent({ location });
+      }
+    }),
+  );
+  const page = await openApp(await world.member());
+  await expect(page.getByText('540 events here')).toBeVisible();
+  await shoot(page, 'map-busy');
+
+  await tap(page, '540 events here');
+  await shoot(page, 'map-busy-list');
+});

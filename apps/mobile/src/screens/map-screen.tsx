@@ -27,6 +27,7 @@ export function MapScreen(): ReactNode {
   const [filters, setFilters] = useState(STARTING_FILTERS);
   const { content, query } = useMapContent(area, filters);
   const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [isSearching, setIsSearching] = useState(false);
   const ownPosition = usePosition(({ point }) => point);
   const cardTop = useSharedValue(useWindowDimensions().height);
   const padding = { top: useHeaderReach(), bottom: useHereSheetReach() };
@@ -45,42 +46,46 @@ export function MapScreen(): ReactNode {
 
   return (
     <View style={styles.screen}>
-      <maps.Map
-        ref={mapRef}
-        initialCamera={initialCamera}
-        padding={padding}
-        ownPosition={ownPosition}
-        onSettle={onSettle}
-        onPress={deselect}
-      >
-        {area && (
-          <Markers
-            content={content}
-            bounds={area.bounds}
-            zoom={zoom}
-            selectedId={selectedId}
-            onPinPress={select}
-            onClusterPress={fit}
+      <View aria-hidden={isSearching} collapsable={false} style={styles.screen}>
+        <maps.Map
+          ref={mapRef}
+          initialCamera={initialCamera}
+          padding={padding}
+          ownPosition={ownPosition}
+          onSettle={onSettle}
+          onPress={deselect}
+        >
+          {area && (
+            <Markers
+              content={content}
+              bounds={area.bounds}
+              zoom={zoom}
+              selectedId={selectedId}
+              onPinPress={select}
+              onClusterPress={fit}
+            />
+          )}
+        </maps.Map>
+        <MapHeader filters={filters} onFilter={setFilters} onTurnOnLocation={findMe} />
+        <MapButtons bottom={padding.bottom} cardTop={cardTop} onLocate={findMe} onCreate={create} />
+        {selectedId ? (
+          <PreviewSheet top={cardTop} onClose={deselect}>
+            <EventPreview key={selectedId} eventId={selectedId} />
+          </PreviewSheet>
+        ) : (
+          <EventsHere
+            here={whatIsHere(content, viewport?.bounds)}
+            query={query}
+            onClearFilters={isFiltering(filters) ? () => setFilters(NO_FILTERS) : null}
+            onCreate={create}
+            onZoomTo={fit}
           />
         )}
-      </maps.Map>
-      <MapHeader filters={filters} onFilter={setFilters} onTurnOnLocation={findMe} />
-      <MapButtons bottom={padding.bottom} cardTop={cardTop} onLocate={findMe} onCreate={create} />
-      {selectedId ? (
-        <PreviewSheet top={cardTop} onClose={deselect}>
-          <EventPreview key={selectedId} eventId={selectedId} />
-        </PreviewSheet>
-      ) : (
-        <EventsHere
-          here={whatIsHere(content, viewport?.bounds)}
-          query={query}
-          onClearFilters={isFiltering(filters) ? () => setFilters(NO_FILTERS) : null}
-          onCreate={create}
-          onZoomTo={fit}
-        />
-      )}
+      </View>
       <MapSearch
         near={centre}
+        isSearching={isSearching}
+        onSearchingChange={setIsSearching}
         onChoose={(place) => {
           deselect();
           moveTo(cameraOn(place));

@@ -22,31 +22,29 @@ export function useSearchReach(): number {
 
 interface Props {
   near: Point;
+  isSearching: boolean;
+  onSearchingChange: (isSearching: boolean) => void;
   onChoose: (place: Place) => void;
 }
 
 /** The bar over the map. While it is in use, a page of results covers the map. */
-export function MapSearch({ near, onChoose }: Props): ReactNode {
+export function MapSearch({ near, isSearching, onSearchingChange, onChoose }: Props): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const paddingTop = useSafeAreaInsets().top + space.md;
   const paddingBottom = useTabBarReach() + space.gutter;
   const input = useRef<TextInput>(null);
-  const [isSearching, setIsSearching] = useState(false);
   const [text, setText] = useState('');
 
   function close(): void {
     input.current?.blur();
-    setIsSearching(false);
+    onSearchingChange(false);
     setText('');
   }
   useAndroidBack(useIsFocused() && isSearching, close);
 
   return (
-    <View
-      aria-modal={isSearching}
-      style={[styles.layer, isSearching && styles.page, { paddingTop }]}
-    >
+    <View style={[styles.layer, isSearching && styles.page, { paddingTop }]}>
       <Glass style={styles.bar}>
         {isSearching ? (
           <IconButton icon="chevron-back" label="Close search" onPress={close} />
@@ -67,7 +65,7 @@ export function MapSearch({ near, onChoose }: Props): ReactNode {
           style={styles.input}
           value={text}
           onChangeText={setText}
-          onFocus={() => setIsSearching(true)}
+          onFocus={() => onSearchingChange(true)}
         />
         {text !== '' && <IconButton icon="close" label="Clear" onPress={() => setText('')} />}
       </Glass>
