@@ -69,7 +69,7 @@ test('suspended, and deleting the account', async ({ world, openApp }) => {
 test('blocked users', async ({ world, openApp }) => {
   const member = await world.member();
   const page = await openApp(member);
-  await openFromProfile(page, 'Privacy', 'Blocked users');
+  await openFromProfile(page, 'Settings', 'Blocked users');
   await shoot(page, 'blocked-empty');
 
   for (const displayName of ['Vic', LONGEST_NAME])

@@ -1,16 +1,19 @@
 import { api, type Member } from '@hereabouts/contract';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Button } from '../../components/button';
 import { Card } from '../../components/card';
 import { MemberRow } from '../../components/member-row';
 import { confirm } from '../../components/prompts';
+import { rowStyles } from '../../components/row';
 import { call } from '../../core/http';
 import { useIsOnline } from '../../core/online';
 import { refresh } from '../../core/queries';
 import { showDone } from '../../core/toast';
 import { useNow } from '../../core/use-now';
 import { describeAgo } from '../../core/words';
+import { openReport } from './report';
 
 interface Props {
   member: Member;
@@ -38,23 +41,28 @@ export function BlockedRow({ member, blockedAt }: Props): ReactNode {
   }
 
   return (
-    <Card tight>
-      <MemberRow
-        unlinked
-        member={member}
-        caption={`Blocked ${describeAgo(blockedAt, now)}`}
-        action={
-          <Button
-            compact
-            kind="secondary"
-            label="Unblock"
-            aria-label={`Unblock ${member.displayName}`}
-            busy={unblock.isPending}
-            disabled={!isOnline}
-            onPress={askToUnblock}
-          />
-        }
-      />
+    <Card>
+      <MemberRow unlinked member={member} caption={`Blocked ${describeAgo(blockedAt, now)}`} />
+      <View style={rowStyles.row}>
+        <Button
+          compact
+          kind="secondary"
+          label="Report"
+          aria-label={`Report ${member.displayName}`}
+          style={rowStyles.words}
+          onPress={() => openReport({ targetType: 'user', targetId: member.id, author: member })}
+        />
+        <Button
+          compact
+          kind="secondary"
+          label="Unblock"
+          aria-label={`Unblock ${member.displayName}`}
+          busy={unblock.isPending}
+          disabled={!isOnline}
+          style={rowStyles.words}
+          onPress={askToUnblock}
+        />
+      </View>
     </Card>
   );
 }
