@@ -7,6 +7,7 @@ import { outside } from './outside';
 import { queryClient } from './queries';
 import { keepCacheSaved, restoreCache, wipeCache } from './saved-cache';
 import { GUEST, useSession } from './session-state';
+import { hideToast } from './toast';
 
 const ME_KEY = 'me';
 
@@ -69,6 +70,8 @@ async function restoreSession(): Promise<void> {
 export function runSession(): () => void {
   const stopSaving = keepCacheSaved();
   const stopWatching = useSession.subscribe((now, before) => {
+    // What was being said to one account must not be left on screen for the next.
+    if (now.stage !== before.stage) hideToast();
     if (before.token && !now.token) void forgetSession();
   });
   void restoreSession();
@@ -76,6 +79,7 @@ export function runSession(): () => void {
   return () => {
     stopWatching();
     stopSaving();
+    hideToast();
     queryClient.clear();
     useSession.setState(useSession.getInitialState());
   };

@@ -7,7 +7,6 @@ import { ToastHost } from '../components/toast-host';
 import { useFollowLinks } from '../core/links';
 import { navigationRef } from '../core/navigate';
 import { useTheme } from '../core/theme';
-import { hideToast } from '../core/toast';
 import { EmailAddressScreen } from '../screens/email-address-screen';
 import { EmailCodeScreen } from '../screens/email-code-screen';
 import { OnboardingScreen } from '../screens/onboarding-screen';
@@ -45,9 +44,8 @@ export function Navigation({ stage }: { stage: keyof typeof STACKS }): ReactNode
   const [isReady, setIsReady] = useState(false);
   useFollowLinks(isReady && stage === 'member');
 
-  // What was being said to one account must not be left on screen for the next.
+  // What was being asked of one account must not be left on screen for the next.
   useEffect(() => dismissPrompt, []);
-  useEffect(() => hideToast, []);
 
   const theme = {
     ...DefaultTheme,
