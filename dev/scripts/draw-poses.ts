@@ -8,7 +8,8 @@ import { drawAvatar } from '../seed/avatars';
 const HANDS = { wave: 'waveLongArm', point: 'pointLongArm', ring: 'okLongArm' } as const;
 const MOUTHS = { smile: 'variant03', oh: 'variant15' } as const;
 const OPEN_FACE: Options = { eyes: ['variant05'], brows: ['variant12'], glassesProbability: 0 };
-const VIOLET = { backgroundColor: ['ddd6fe'] };
+const VIOLET = 'ddd6fe';
+const PINK = 'fbcfe8';
 
 function posed(gesture: Options['gesture'], lips: Options['lips']): Options {
   return { ...OPEN_FACE, gesture, gestureProbability: 100, lips };
@@ -16,17 +17,24 @@ function posed(gesture: Options['gesture'], lips: Options['lips']): Options {
 
 for (const [hand, gesture] of Object.entries(HANDS)) {
   for (const [mouth, lips] of Object.entries(MOUTHS)) {
-    const look: Options = { ...posed([gesture], [lips]), ...VIOLET, hair: ['variant20'] };
+    const look: Options = {
+      ...posed([gesture], [lips]),
+      backgroundColor: [VIOLET],
+      hair: ['variant20'],
+    };
     await sharp(await drawAvatar('Robin', look))
       .png({ colours: 16, dither: 0 })
       .toFile(`apps/mobile/assets/poses/${hand}-${mouth}.png`);
   }
 }
 
-const face = await drawAvatar('Sam', posed([HANDS.wave], [MOUTHS.smile]));
+const face = await drawAvatar('Sam', {
+  ...posed([HANDS.wave], [MOUTHS.smile]),
+  backgroundColor: [PINK],
+});
 const { data, info } = await sharp(face)
   .resize(390)
-  .extend({ top: 130, extendWith: 'copy' })
+  .extend({ top: 170, right: 40, background: `#${PINK}` })
   .toBuffer({ resolveWithObject: true });
 const uri = `data:image/jpeg;base64,${data.toString('base64')}`;
 const selfie = { width: info.width, height: info.height, uri };

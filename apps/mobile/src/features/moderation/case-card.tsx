@@ -42,7 +42,8 @@ export function CaseCard({ reportCase }: { reportCase: ReportCase }): ReactNode 
           </Text>
         </View>
       )}
-      <MemberRow member={author} caption={counted(reportCount, 'report')} />
+      {/* Opening the profile would show its owner which moderator has the case. */}
+      <MemberRow unlinked member={author} caption={counted(reportCount, 'report')} />
       <EvidenceBox reportCase={reportCase} />
       <ReportLines reports={reports} />
       {reportCount > reports.length && (

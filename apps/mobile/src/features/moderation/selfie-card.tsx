@@ -30,7 +30,7 @@ export function SelfieCard({ request }: { request: VerificationRequest }): React
 
   return (
     <Card>
-      <MemberRow member={member} caption={`Sent ${describeAgo(createdAt, now)}`} />
+      <MemberRow unlinked member={member} caption={`Sent ${describeAgo(createdAt, now)}`} />
       <SectionTitle>{describePose(poseCode)}</SectionTitle>
       <View style={rowStyles.row}>
         <View style={rowStyles.words}>

@@ -37,7 +37,6 @@ const useStyles = themedStyles(({ colors }) => ({
   frame: {
     flexGrow: 1,
     minHeight: 280,
-    maxHeight: 480,
     overflow: 'hidden',
     borderRadius: radius.sheet,
     backgroundColor: colors.raised,

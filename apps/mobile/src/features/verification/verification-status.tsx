@@ -48,7 +48,13 @@ export function VerificationStatus({ status }: { status: keyof typeof STATUSES }
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  status: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.sm },
+  status: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    padding: space.gutter,
+  },
   halo: {
     marginBottom: space.md,
     padding: space.sm,
