@@ -60,6 +60,13 @@ export class Phone {
     if (member.id) await this.connected();
   }
 
+  /** Goes on with the story on another member's phone. */
+  async switchTo(member) {
+    await cleanupAsync();
+    await AsyncStorage.clear();
+    await this.launchAs(member);
+  }
+
   connected() {
     return waitFor(() => expect(useConnection.getState().link).toBe('up'));
   }
