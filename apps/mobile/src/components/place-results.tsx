@@ -39,7 +39,7 @@ function Matches({ text, near, onChoose }: Props): ReactNode {
       <EmptyState
         icon="search"
         title="No place by that name"
-        body="Search for the city or the neighbourhood, then move the map to the spot."
+        body="Search for the city, then slide the map to the spot."
       />
     );
   }

@@ -26,7 +26,12 @@ export function CreateEventScreen({ route }: ScreenProps<'CreateEvent'>): ReactN
           <Text variant="title">{QUESTIONS[step]}</Text>
           {step === 0 && <WhatFields coverUpload={coverUpload} />}
           {step === 1 && <WhenFields />}
-          {step === 2 && <WhereFields />}
+          {step === 2 && (
+            <>
+              <Text tone="muted">Slide the map under the pin.</Text>
+              <WhereFields />
+            </>
+          )}
           {step === 3 && <WhoFields />}
           {step > 0 && <ZoneNote />}
           <CoverUploadProblem upload={coverUpload} />

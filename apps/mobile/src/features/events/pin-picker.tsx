@@ -105,7 +105,7 @@ export function PinPicker({ category, value, startsLocked = false, onChange }: P
 const useStyles = themedStyles(({ colors, shadow }) => ({
   frame: {
     flexGrow: 1,
-    minHeight: 280,
+    minHeight: 264,
     overflow: 'hidden',
     borderRadius: radius.card,
     borderWidth: 1,

@@ -2,6 +2,7 @@ import { api, type EventView } from '@hereabouts/contract';
 import { useState } from 'react';
 import { useDiscardGuard } from '../../components/use-discard-guard';
 import { storeEvent } from '../../core/events';
+import { describeError } from '../../core/failure';
 import { showProblems } from '../../core/forms';
 import { call } from '../../core/http';
 import { goBack } from '../../core/navigate';
@@ -10,8 +11,8 @@ import { changesBetween, type EventValues, toValues } from './event-values';
 import { type EventForm, useEventForm } from './use-event-form';
 
 /** The page is long, so the field with the problem may be out of sight. */
-function pointToProblem(): void {
-  showToast({ kind: 'problem', title: 'Not saved yet', body: 'Check what’s marked in the form.' });
+function repeatProblem(problem: string | undefined): void {
+  showToast({ kind: 'problem', title: 'Not saved yet', body: problem });
 }
 
 export function useEditEvent(event: EventView): EventForm & { save: () => void } {
@@ -26,9 +27,12 @@ export function useEditEvent(event: EventView): EventForm & { save: () => void }
       showDone('Event updated');
       leaveSaved(goBack);
     } catch (error) {
-      if (showProblems(form, error).length > 0) pointToProblem();
+      if (showProblems(form, error).length > 0) repeatProblem(describeError(error));
     }
   }
 
-  return { form, coverUpload, save: () => void form.handleSubmit(send, pointToProblem)() };
+  const submit = form.handleSubmit(send, (problems) =>
+    repeatProblem(Object.values(problems)[0]?.message),
+  );
+  return { form, coverUpload, save: () => void submit() };
 }

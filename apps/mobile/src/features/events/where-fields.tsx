@@ -11,9 +11,10 @@ import { useSpot } from './spot';
 
 export function WhereFields({ startsLocked }: { startsLocked?: boolean }): ReactNode {
   const { control, setValue } = useFormContext<EventValues>();
-  const { field: location } = useController({ control, name: 'location' });
+  const { field: location, fieldState: pin } = useController({ control, name: 'location' });
   const [category, placeName] = useWatch({ control, name: ['category', 'placeName'] });
-  const nameUnderPin = useSpot(location.value)?.name;
+  const spot = useSpot(location.value);
+  const nameUnderPin = pin.isDirty || isBlank(placeName) ? spot?.name : null;
   const [lastSuggestion, setLastSuggestion] = useState('');
 
   function takeSuggestion(name: string): void {
