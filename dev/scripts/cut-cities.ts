@@ -1,7 +1,8 @@
 // Cuts the server's table of cities from GeoNames. apps/server/data/README.md says how to run it.
 import { readFileSync } from 'node:fs';
-import type { Place } from '@hereabouts/contract';
+import type { Place, Point } from '@hereabouts/contract';
 import { CITIES_FILE, type Entry } from '@hereabouts/server/src/features/places/table';
+import { CHICAGO } from '../protocol';
 import { toArea, toNameKeys, writeTable } from './place-table';
 
 const MIN_CITY_POPULATION = 15_000;
@@ -9,6 +10,10 @@ const MIN_NEIGHBOURHOOD_POPULATION = 500;
 const NEIGHBOURHOOD_CODE = 'PPLX';
 /** Historical, abandoned and destroyed places. */
 const GONE_CODES = ['PPLH', 'PPLCH', 'PPLQ', 'PPLW'];
+/** GeoNames puts Chicago on the South Branch, 4 km from the downtown that its map should open on. */
+const BETTER_CENTRES: Record<string, Point> = {
+  [CHICAGO.cityId]: { latitude: 41.882, longitude: -87.6278 },
+};
 
 const [citiesPath, regionsPath] = process.argv.slice(2);
 if (!citiesPath || !regionsPath) throw new Error('Usage: cut-cities.ts cities500.txt admin1.json');
@@ -40,6 +45,7 @@ function toEntry(line: string): Entry | null {
     size,
     latitude: Number(latitude),
     longitude: Number(longitude),
+    ...BETTER_CENTRES[id],
     keys: toNameKeys([name, ...otherNames.split(',')]),
     area: toArea(region, countryCode, abbreviation),
   };
