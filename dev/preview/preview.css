@@ -20,6 +20,11 @@ textarea {
   outline: none;
 }
 
+/* On a phone, a field of several lines grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* react-native-web ignores `thumbColor` on a switch that is on. */
 div:has(+ input[role='switch']) {
   background-color: white !important;

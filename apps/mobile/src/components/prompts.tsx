@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { create } from 'zustand';
 import { Button } from './button';
 import type { IconName } from './icon';
@@ -41,15 +41,22 @@ export interface MenuItem {
   danger?: boolean;
 }
 
+/** A title, or a view of the thing that the menu is about. */
+type Heading = string | ReactElement;
+
 /** A menu. It resolves with the chosen item. */
-export function choose<Item extends MenuItem>(items: Item[], title?: string): Promise<Item | null> {
-  return prompt<Item>(title, (answer) =>
-    items.map((item) => (
-      <Tappable key={item.title} onPress={() => answer(item)}>
-        <Row icon={item.icon} title={item.title} caption={item.caption} danger={item.danger} />
-      </Tappable>
-    )),
-  );
+export function choose<Item extends MenuItem>(items: Item[], heading?: Heading): Promise<Item | null> {
+  const isTitle = typeof heading === 'string';
+  return prompt<Item>(isTitle ? heading : undefined, (answer) => (
+    <>
+      {!isTitle && heading}
+      {items.map((item) => (
+        <Tappable key={item.title} onPress={() => answer(item)}>
+          <Row icon={item.icon} title={item.title} caption={item.caption} danger={item.danger} />
+        </Tappable>
+      ))}
+    </>
+  ));
 }
 
 export interface MenuAction extends MenuItem {
@@ -57,9 +64,9 @@ export interface MenuAction extends MenuItem {
 }
 
 /** A menu that runs the chosen action. Entries that are `false` are left out. */
-export async function showMenu(actions: (MenuAction | false)[], title?: string): Promise<void> {
+export async function showMenu(actions: (MenuAction | false)[], heading?: Heading): Promise<void> {
   const offered = actions.filter((action) => action !== false);
-  (await choose(offered, title))?.run();
+  (await choose(offered, heading))?.run();
 }
 
 interface Question {

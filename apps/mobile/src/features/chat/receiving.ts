@@ -4,7 +4,7 @@ import { useSession } from '../../core/session-state';
 import { dropOriginalFromDraft } from './composer/drafts';
 import { catchUpOn } from './history/loading';
 import { lastSeqOf, withDeletion, withMessage } from './history/pages';
-import { changeHistory } from './history/rooms';
+import { changeHistory, roomOf } from './history/rooms';
 import { savedPage } from './history/saved-pages';
 import { listMessage } from './list/conversations';
 import { dropOriginalFromOutbox, removeFromOutbox } from './outbox/outbox';
@@ -13,14 +13,15 @@ import { dropOriginalFromOutbox, removeFromOutbox } from './outbox/outbox';
 export function receiveMessage(message: Message): void {
   const { conversationId } = message;
   const isOwn = message.senderId === useSession.getState().me?.id;
-  const before = savedPage(conversationId);
+  const held = savedPage(conversationId) ?? roomOf(conversationId)?.page;
+  const skipsNumber = held && !held.hasNewer && message.seq > lastSeqOf(held) + 1;
 
   changeHistory(conversationId, (page) => withMessage(page, message));
   listMessage(message, isOwn);
   if (isOwn) removeFromOutbox(message.clientId);
 
   // A skipped number is a hidden sender's message or a missed one. Only the server knows which.
-  if (before && message.seq > lastSeqOf(before) + 1) void catchUpOn(conversationId);
+  if (skipsNumber) void catchUpOn(conversationId);
 }
 
 export function receiveDeletion(deletion: ServerPayload<'message:deleted'>): void {

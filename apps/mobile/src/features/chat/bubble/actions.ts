@@ -1,7 +1,6 @@
 import { api, type Message } from '@hereabouts/contract';
 import { setStringAsync } from 'expo-clipboard';
-import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { confirm, type MenuAction, showMenu } from '../../../components/prompts';
+import { confirm } from '../../../components/prompts';
 import { call } from '../../../core/http';
 import { goTo } from '../../../core/navigate';
 import { outside } from '../../../core/outside';
@@ -12,7 +11,6 @@ import { isSent, type Outgoing } from '../outbox/outgoing';
 import { receiveDeletion } from '../receiving';
 import type { JumpToOriginal } from '../room/use-jumps';
 import type { BubbleContent } from './content';
-import { splitAtLinks } from './links';
 
 export type ReportMessage = (message: Message) => void;
 
@@ -24,16 +22,7 @@ export interface Surroundings {
   onReport?: ReportMessage;
 }
 
-const ACTIONS = {
-  reply: { icon: 'arrow-undo', title: 'Reply' },
-  goToOriginal: { icon: 'arrow-up', title: 'Go to original' },
-  openPhoto: { icon: 'expand', title: 'Open photo' },
-  copy: { icon: 'copy', title: 'Copy' },
-  delete: { icon: 'trash', title: 'Delete', danger: true },
-  report: { icon: 'flag', title: 'Report', danger: true },
-} as const;
-
-type ActionName = keyof typeof ACTIONS;
+export type ActionName = 'reply' | 'goToOriginal' | 'openPhoto' | 'copy' | 'delete' | 'report';
 
 /** What can be done with one message. The rest is undefined. */
 export type Actions = Partial<Record<ActionName, () => void>>;
@@ -86,30 +75,4 @@ export function actionsFor(
   if (photoUrl) actions.openPhoto = () => goTo('PhotoViewer', { url: photoUrl });
   if (author && onReport) actions.report = () => onReport(message);
   return actions;
-}
-
-function offer(actions: Actions, names: ActionName[]): MenuAction[] {
-  return names.flatMap((name) => {
-    const run = actions[name];
-    return run ? [{ ...ACTIONS[name], run }] : [];
-  });
-}
-
-export function showMessageMenu(actions: Actions): void {
-  const offered = offer(actions, ['reply', 'copy', 'delete', 'report']);
-  if (offered.length === 0) return;
-  void impactAsync(ImpactFeedbackStyle.Medium);
-  void showMenu(offered);
-}
-
-/** A screen reader takes a bubble as one element, so all that can be tapped in it is an action. */
-export function spokenActions(actions: Actions, text: string | null): MenuAction[] {
-  const links = splitAtLinks(text ?? '').flatMap(({ text: address, url }): MenuAction[] =>
-    url ? [{ icon: 'link', title: `Open ${address}`, run: () => openLink(url) }] : [],
-  );
-  return [
-    ...offer(actions, ['reply', 'goToOriginal', 'openPhoto']),
-    ...links,
-    ...offer(actions, ['copy', 'delete', 'report']),
-  ];
 }

@@ -7,10 +7,11 @@ import { useMe } from '../../../core/session-state';
 import { radius, space, themedStyles } from '../../../core/theme';
 import { useMemberColor } from '../member-color';
 import type { Outgoing } from '../outbox/outgoing';
-import { type Actions, showMessageMenu, spokenActions } from './actions';
+import type { Actions } from './actions';
 import { BubblePhoto } from './bubble-photo';
 import { BubbleText } from './bubble-text';
 import { type BubbleContent, describeBubble } from './content';
+import { showMessageMenu, spokenActions } from './menu';
 import { QuoteBlock } from './quote-block';
 
 const JOINED_RADIUS = 6;
@@ -44,7 +45,7 @@ export function Bubble(props: Props): ReactNode {
   const isOwn = !content.author;
   const label = describeBubble(content, useMe().id);
   const spoken = spokenActions(actions, content.text);
-  const showMenu = (): void => showMessageMenu(actions);
+  const showMenu = (): void => showMessageMenu(actions, content);
 
   // A highlight tells a screen reader nothing, so the message that a jump reached is read out.
   useEffect(() => {

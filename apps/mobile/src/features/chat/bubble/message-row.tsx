@@ -44,7 +44,7 @@ export const MessageRow = memo(function MessageRow(props: Props): ReactNode {
   const shownAuthor = surroundings.isGroup ? content.author : null;
 
   return (
-    <View style={[styles.row, startsGroup && styles.groupStart]}>
+    <View style={[styles.row, endsGroup && styles.groupEnd]}>
       {isHighlighted && (
         <Animated.View
           testID="highlight"
@@ -78,7 +78,7 @@ export const MessageRow = memo(function MessageRow(props: Props): ReactNode {
 
 const useStyles = themedStyles(({ colors }) => ({
   row: { paddingVertical: 1.5, paddingHorizontal: space.md },
-  groupStart: { marginTop: 7 },
+  groupEnd: { marginBottom: space.sm },
   highlight: { backgroundColor: colors.tint },
   line: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
   ownLine: { justifyContent: 'flex-end' },

@@ -3,11 +3,14 @@ import { hasCode } from '../../../core/failure';
 import { forgetShownPhotos } from '../../../core/photo-cache';
 import { refresh } from '../../../core/queries';
 import { clearDraft } from '../composer/drafts';
-import { fetchRoom, isFirstUnreadSaved, savedRoom } from './opening';
+import { fetchRoom, isFirstUnreadSaved, roomAt, savedRoom } from './opening';
 import { firstSeqOf, lastSeqOf, merge } from './pages';
 import { fetchPage, requestPage } from './paging';
 import { fetchUpToDate, inTurn, roomOf, updateRoom, useRooms } from './rooms';
 import { dropSavedPage, savedChatIds, savedPage, savePage } from './saved-pages';
+
+/** When a room has missed more than this, it stops at the first of them, as it does on opening. */
+const MISSED_THAT_FIT = 5;
 
 /** Takes a chat that the member may no longer read off the phone. */
 export function forgetChat(id: string): void {
@@ -39,7 +42,11 @@ async function requestAgain(id: string, held: MessagePage): Promise<MessagePage>
 async function refreshRoom(id: string): Promise<void> {
   const held = roomOf(id)?.page;
   if (!held) return updateRoom(id, await fetchRoom(id));
-  updateRoom(id, { page: await fetchUpToDate(id, () => requestAgain(id, held)) });
+
+  const page = await fetchUpToDate(id, () => requestAgain(id, held));
+  const missed = page.messages.filter(({ seq }) => seq > lastSeqOf(held));
+  const wouldRushPast = roomOf(id)?.isFollowing && missed.length > MISSED_THAT_FIT;
+  updateRoom(id, wouldRushPast ? roomAt(page, lastSeqOf(held)) : { page });
 }
 
 async function refreshSavedPage(id: string): Promise<void> {

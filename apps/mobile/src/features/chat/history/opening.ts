@@ -1,4 +1,4 @@
-import { api, type Conversation, type MessagePage } from '@hereabouts/contract';
+import { api, type MessagePage } from '@hereabouts/contract';
 import { call } from '../../../core/http';
 import { useSession } from '../../../core/session-state';
 import { listedConversation } from '../list/conversations';
@@ -8,9 +8,8 @@ import { type Room, UNLOADED } from './rooms';
 import { savedPage } from './saved-pages';
 
 /** A room that opens at the first unread message of the page, or else at its end. */
-function roomAt(page: MessagePage, conversation: Conversation | undefined): Room {
+export function roomAt(page: MessagePage, lastReadSeq = Infinity): Room {
   const myId = useSession.getState().me?.id;
-  const lastReadSeq = conversation?.lastReadSeq ?? Infinity;
   const firstUnread = page.messages.find(
     ({ seq, senderId, deletedAt }) => seq > lastReadSeq && senderId !== myId && !deletedAt,
   );
@@ -20,7 +19,7 @@ function roomAt(page: MessagePage, conversation: Conversation | undefined): Room
 
 export function savedRoom(id: string): Room {
   const page = savedPage(id);
-  return page ? roomAt(page, listedConversation(id)) : UNLOADED;
+  return page ? roomAt(page, listedConversation(id)?.lastReadSeq) : UNLOADED;
 }
 
 /** Whether the saved page holds the first unread message, and so the place at which to open. */
@@ -34,5 +33,5 @@ export async function fetchRoom(id: string): Promise<Room> {
   const conversation = await call(api.getConversation, { params: { id } });
   const hasUnread = conversation.unreadCount > 0;
   const page = await (hasUnread ? fetchAround(id, conversation.lastReadSeq) : fetchPage(id));
-  return roomAt(page, conversation);
+  return roomAt(page, conversation.lastReadSeq);
 }

@@ -10,6 +10,8 @@ export interface Room {
   /** The message at which the page is first shown. Null is its end. */
   anchorSeq: number | null;
   firstUnreadSeq: number | null;
+  /** The member is at the newest message, where the list follows whatever arrives. */
+  isFollowing?: boolean;
 }
 
 export const UNLOADED: Room = {

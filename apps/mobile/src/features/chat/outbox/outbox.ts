@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { useEffect, useEffectEvent } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { createMemberStore, createSavedMemberStore } from '../../../core/member-stores';
 import { withoutOriginal } from '../quote';
@@ -63,10 +64,15 @@ export function useOutgoing(conversationId: string): Outgoing[] {
   );
 }
 
-/** Calls `listener` whenever the member sends in this chat, until the returned function is called. */
-export function onQueued(conversationId: string, listener: () => void): () => void {
-  return useOutbox.subscribe(({ messages }, before) => {
-    const hasGrown = messages.length > before.messages.length;
-    if (hasGrown && messages.at(-1)?.conversationId === conversationId) listener();
-  });
+/** Calls `listener` whenever the member sends in this chat. */
+export function useOnQueued(conversationId: string, listener: () => void): void {
+  const onQueued = useEffectEvent(listener);
+  useEffect(
+    () =>
+      useOutbox.subscribe(({ messages }, before) => {
+        const hasGrown = messages.length > before.messages.length;
+        if (hasGrown && messages.at(-1)?.conversationId === conversationId) onQueued();
+      }),
+    [conversationId],
+  );
 }

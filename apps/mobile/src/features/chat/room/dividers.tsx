@@ -32,7 +32,8 @@ export function UnreadDivider(): ReactNode {
 const useStyles = themedStyles(({ colors }) => ({
   pill: {
     alignSelf: 'center',
-    marginTop: space.md,
+    marginTop: space.xs,
+    marginBottom: space.md,
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
     borderRadius: radius.pill,
@@ -44,7 +45,8 @@ const useStyles = themedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    paddingTop: space.md,
+    paddingTop: space.xs,
+    paddingBottom: space.md,
     paddingHorizontal: space.gutter,
   },
   rule: { flex: 1, height: 1, backgroundColor: colors.accent, opacity: 0.4 },

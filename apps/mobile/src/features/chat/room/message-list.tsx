@@ -1,15 +1,14 @@
 import type { Conversation, MessagePage } from '@hereabouts/contract';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useRef } from 'react';
 import type { ScrollViewProps } from 'react-native';
 import { KeyboardChatScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMe } from '../../../core/session-state';
-import { space } from '../../../core/theme';
 import type { ReportMessage, Surroundings } from '../bubble/actions';
 import { MessageRow } from '../bubble/message-row';
-import type { Room } from '../history/rooms';
-import { onQueued } from '../outbox/outbox';
+import { type Room, updateRoom } from '../history/rooms';
+import { useOnQueued } from '../outbox/outbox';
 import type { Outgoing } from '../outbox/outgoing';
 import { DayPill, UnreadDivider } from './dividers';
 import { DownButton } from './down-button';
@@ -53,7 +52,10 @@ export function MessageList(props: Props): ReactNode {
   const { reachedSeq, isAtLastRow, onViewableItemsChanged } = useReading(id, rows);
   const { destination, isFetching, toOriginal, toNewest, down } = useJumps(id, reachedSeq);
   const { isUnderWay, highlightedSeq } = useTravel(list, rows, destination);
-  useEffect(() => onQueued(id, toNewest), [id, toNewest]);
+  useOnQueued(id, () => {
+    updateRoom(id, { firstUnreadSeq: null });
+    toNewest();
+  });
 
   const surroundings = useMemo<Surroundings>(
     () => ({ isGroup: type === 'event', canReply: !readOnlyReason, toOriginal, onReport }),
@@ -96,7 +98,6 @@ export function MessageList(props: Props): ReactNode {
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={<HistoryEdge edge={older} />}
         ListFooterComponent={page.hasNewer ? <HistoryEdge edge={newer} /> : null}
-        contentContainerStyle={{ paddingBottom: space.md }}
       />
       {(!isAtLastRow || page.hasNewer || isFetching) && (
         <DownButton newCount={unreadCount} isBusy={isFetching} onPress={down} />

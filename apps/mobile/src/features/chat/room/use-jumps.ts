@@ -67,7 +67,7 @@ export function useJumps(conversationId: string, reachedSeq: number): Jumps {
       (originalSeq, replySeq) => jump(originalSeq, replySeq ? [...trail.current, replySeq] : []),
       [jump],
     ),
-    toNewest: useCallback(() => jump(null, []), [jump]),
+    toNewest: () => jump(null, []),
     down() {
       const below = trail.current.filter((seq) => seq > reachedSeq);
       jump(below.at(-1) ?? null, below.slice(0, -1));

@@ -3,6 +3,7 @@ import type { ViewToken } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import { useIsForeground } from '../../../core/online';
 import { useSettled } from '../../../core/use-settled';
+import { updateRoom } from '../history/rooms';
 import { markRead } from '../list/read-marks';
 import { type Row, seqOf } from './rows';
 
@@ -32,9 +33,18 @@ export function useReading(conversationId: string, rows: Row[]): Reading {
     markRead(conversationId, reachedSeq);
   }, [conversationId, isWatched, reachedSeq]);
 
+  const isAtLastRow = useSettled(
+    lowestKey === undefined || reached.length === rows.length,
+    FOLLOW_MS,
+  );
+  useEffect(
+    () => updateRoom(conversationId, { isFollowing: isAtLastRow }),
+    [conversationId, isAtLastRow],
+  );
+
   return {
     reachedSeq,
-    isAtLastRow: useSettled(lowestKey === undefined || reached.length === rows.length, FOLLOW_MS),
+    isAtLastRow,
     onViewableItemsChanged({ viewableItems }) {
       // During a fling no row stays on screen for long enough to count.
       const lowest = viewableItems.at(-1);
