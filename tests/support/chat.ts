@@ -1,4 +1,5 @@
 import { api } from '@hereabouts/contract';
+import { openProfile } from './people';
 
 /** An event that the first member hosts and the others have joined. */
 export async function eventWith(host, ...guests) {
@@ -43,6 +44,14 @@ export async function readUpTo(member, { conversationId, seq }) {
 /** Makes the two friends, and returns the id of their direct chat. */
 export async function chatBetween(member, other) {
   await member.befriend(other);
-  const profile = await member.call(api.getMember, { params: { id: other.id } });
-  return profile.conversationId;
+  return (await openProfile(member, other)).conversationId;
+}
+
+/** Maya hosts an event that Leo and Priya have joined. */
+export async function threeInAChat(world) {
+  const [maya, leo, priya] = await Promise.all(
+    ['Maya', 'Leo', 'Priya'].map((displayName) => world.member({ displayName })),
+  );
+  const event = await eventWith(maya, leo, priya);
+  return { maya, leo, priya, event, chat: event.conversationId };
 }

@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, test } from 'vitest';
-import { chatsOf, eventWith, range, sendNumbered, textsSeenBy } from '../../support/chat';
+import { chatsOf, range, sendNumbered, textsSeenBy, threeInAChat } from '../../support/chat';
 import { DAY, HOUR } from '../../support/time';
 import { setUpWorld } from '../world';
 
@@ -8,10 +8,7 @@ const world = setUpWorld({ outside: { pushSender: null } });
 let maya, leo, event, chat;
 
 beforeEach(async () => {
-  maya = await world.member({ displayName: 'Maya' });
-  leo = await world.member({ displayName: 'Leo' });
-  event = await eventWith(maya, leo);
-  chat = event.conversationId;
+  ({ maya, leo, event, chat } = await threeInAChat(world));
 });
 
 test('the others receive the message that the sender is acked', async () => {

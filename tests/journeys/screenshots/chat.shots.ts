@@ -70,7 +70,12 @@ test('photos', async ({ world, openApp }) => {
 });
 
 test('awkward content', async ({ world, openApp }) => {
-  const [sam, long, noor] = await membersCalled(world, 'Sam', 'Wolfeschlegelsteinhausenberger', 'نور');
+  const [sam, long, noor] = await membersCalled(
+    world,
+    'Sam',
+    'Wolfeschlegelsteinhausenberger',
+    'نور',
+  );
   const event = await long.createEvent({ title: 'A very long title '.repeat(4).slice(0, 60) });
   await Promise.all([sam.join(event), noor.join(event)]);
   const chat = event.conversationId;
@@ -114,7 +119,10 @@ test('the list', async ({ world, openApp }) => {
 
   const sketching = { title: 'Sketching at the museum', category: 'entertainment_culture' };
   await sam.cancelEvent(await sam.createEvent(sketching));
-  const ride = await sam.createEvent({ title: 'Lakefront sunrise ride', category: 'active_outdoor' });
+  const ride = await sam.createEvent({
+    title: 'Lakefront sunrise ride',
+    category: 'active_outdoor',
+  });
   await sam.send(ride.conversationId, { photoUrl: await sam.upload('chat') });
   await leo.send(await chatBetween(sam, leo), 'Are you going tonight?');
   const tacos = await eventWith(maya, sam);
