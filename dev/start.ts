@@ -22,6 +22,7 @@ async function start(): Promise<void> {
     PUBLIC_URL: `http://${host}:${PORT}`,
     MEDIA_DIR: '.data/media',
   });
+  console.log('Filling the demo city…');
   await seedDemoCity(ctx);
   await app.listen({ host: '0.0.0.0', port: Number(PORT) });
 
