@@ -5,6 +5,7 @@ import { shoot } from './shoot';
 
 const SAM = {
   displayName: 'Sam',
+  email: 'sam@example.com',
   bio: 'New in Chicago. Always up for a walk.',
   interests: ['food_drink', 'nightlife'],
 };

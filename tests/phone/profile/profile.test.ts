@@ -1,0 +1,137 @@
+import { api } from '@hereabouts/contract';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { sendSelfie } from '../../support/safety';
+import { fill, openTab, setUpPhone, tap, waitUntilGone } from '../support';
+
+const { world, phone } = setUpPhone();
+let sam;
+
+beforeEach(async () => {
+  sam = await world.member({ displayName: 'Samira' });
+});
+
+async function openFromProfile(row) {
+  await phone.launchAs(sam);
+  await openTab('Profile');
+  await tap(row);
+}
+
+async function saveProfile() {
+  await tap('Save');
+  await screen.findByText('Profile saved');
+  return sam.call(api.getMe);
+}
+
+async function flip(label, value) {
+  fireEvent(await screen.findByLabelText(label), 'valueChange', value);
+}
+
+async function everythingStored() {
+  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+}
+
+test('the name, bio, gender and interests can be edited', async () => {
+  await openFromProfile('Edit profile');
+
+  await fill('Name', ' Zoë ');
+  await fill('About you', 'Here for the tacos 🌮');
+  await tap('Woman', 'radio');
+  await tap('Nightlife', 'checkbox');
+
+  expect(await saveProfile()).toMatchObject({
+    displayName: 'Zoë',
+    bio: 'Here for the tacos 🌮',
+    gender: 'woman',
+    interests: ['nightlife'],
+  });
+});
+
+test('an added photo can be made the main one', async () => {
+  const old = await sam.upload('profile');
+  await sam.updateMe({ photoUrls: [old] });
+  await openFromProfile('Edit profile');
+
+  await tap('Add a photo');
+  await tap('Choose from library');
+  await tap('Photo 2');
+  await tap('Make main photo');
+
+  expect((await saveProfile()).photoUrls).toEqual([expect.any(String), old]);
+});
+
+test('changing the main photo warns a member who has sent a selfie', async () => {
+  await sam.updateMe({ photoUrls: [await sam.upload('profile')] });
+  await sendSelfie(sam);
+  await openFromProfile('Edit profile');
+
+  await tap('Main photo');
+  await tap('Remove photo');
+  await tap('Save');
+
+  expect(await screen.findByText('Change your main photo?')).toBeOnTheScreen();
+  expect(await sam.call(api.getMe)).toMatchObject({ verification: 'pending' });
+});
+
+test('leaving with unsaved changes asks first', async () => {
+  await openFromProfile('Edit profile');
+  await fill('About you', 'Half a thought');
+
+  await tap('Back');
+  await tap('Keep editing');
+
+  expect(await screen.findByDisplayValue('Half a thought')).toBeOnTheScreen();
+});
+
+test('the distance can be hidden', async () => {
+  await openFromProfile(/^Privacy/);
+
+  await flip('Hide my distance', true);
+
+  await waitFor(async () => expect((await sam.call(api.getMe)).hideDistance).toBe(true));
+});
+
+test('sleep mode shows a reminder that can turn it off', async () => {
+  await openFromProfile(/^Privacy/);
+  await flip('Sleep mode', true);
+  await tap('Back');
+  await screen.findByText(/Sleep mode on$/);
+
+  await tap('Turn off');
+
+  await waitUntilGone(/Sleep mode/);
+  expect(await sam.call(api.getMe)).toMatchObject({ sleepMode: false });
+});
+
+test('email notices can be turned off', async () => {
+  await openFromProfile('Settings');
+
+  await flip('Email notices', false);
+
+  await waitFor(async () => expect((await sam.call(api.getMe)).emailNotices).toBe(false));
+});
+
+test('the chosen theme reaches the system’s own controls', async () => {
+  await openFromProfile('Settings');
+
+  await tap('Light', 'radio');
+
+  await waitFor(() => expect(phone.outside.system.setAppearance).toHaveBeenLastCalledWith('light'));
+});
+
+test('signing out wipes what the phone had saved', async () => {
+  await world.member({ displayName: 'Maya' });
+  await phone.launchAs(sam);
+  await openTab('People');
+  await waitFor(async () => expect(await everythingStored()).toContain('Maya'));
+
+  await openTab('Profile');
+  await tap('Settings');
+  await tap(/^Sign out/);
+  await screen.findByText('Sign out?');
+  await tap('Sign out');
+
+  await screen.findByText('Continue with email');
+  await waitFor(async () => expect(await everythingStored()).not.toMatch(/Maya|Samira/));
+  expect(await everythingStored()).not.toContain(sam.token);
+});
