@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { api, appPaths } from '@hereabouts/contract';
+import { registerPushToken } from '@hereabouts/server/src/features/notices/push-tokens';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { HOUR, MINUTE } from '../../support/time';
 import { setUpWorld } from '../world';
@@ -84,6 +86,14 @@ describe('a push token', () => {
     await host.cancelEvent(event);
 
     expect(await pushesTo('guest-phone')).toEqual([]);
+  });
+
+  test('is refused when its session has ended since the request began', async () => {
+    const target = { token: 'late', platform: 'ios' };
+
+    await expect(registerPushToken(world.server.ctx, randomUUID(), target)).rejects.toMatchObject({
+      code: 'signed_out',
+    });
   });
 
   test.each([

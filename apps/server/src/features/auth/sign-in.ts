@@ -14,9 +14,12 @@ async function findOrCreateAccount(tx: Context, identity: Identity): Promise<str
 
   const known = await tx.db
     .selectFrom('identities')
+    .innerJoin('accounts', 'accounts.id', 'identities.accountId')
     .select('accountId')
     .where('provider', '=', provider)
     .where('subject', '=', subject)
+    // Waits out a deletion that is under way, and then finds nothing.
+    .forKeyShare('accounts')
     .executeTakeFirst();
   if (known) return known.accountId;
 

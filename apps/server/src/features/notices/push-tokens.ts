@@ -1,5 +1,6 @@
 import type { PushTarget } from '@hereabouts/contract';
 import { type Context, inTransaction } from '../../core/context';
+import { Refusal } from '../../core/refusal';
 
 /** A session has one token, and a token belongs to the last session that registered it. */
 export function registerPushToken(
@@ -10,6 +11,15 @@ export function registerPushToken(
   const row = { ...target, sessionId, updatedAt: ctx.now() };
 
   return inTransaction(ctx, async (tx) => {
+    // The lock holds back a sign-out that comes at this very moment.
+    const session = await tx.db
+      .selectFrom('sessions')
+      .select('id')
+      .where('id', '=', sessionId)
+      .forUpdate()
+      .executeTakeFirst();
+    if (!session) throw new Refusal('signed_out');
+
     await tx.db.deleteFrom('pushTokens').where('sessionId', '=', sessionId).execute();
     await tx.db
       .insertInto('pushTokens')
