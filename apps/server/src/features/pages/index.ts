@@ -1,6 +1,7 @@
 import { api, appPaths } from '@hereabouts/contract';
 import type { Feature } from '../../core/feature';
 import { route } from '../../core/route';
+import { contactAddress } from '../safety/contact';
 import { linkPage } from './link';
 import { privacyPage } from './privacy';
 import { supportPage } from './support';
@@ -10,7 +11,7 @@ export const pages: Feature = {
   routes: [
     route(api.termsPage, () => termsPage),
     route(api.privacyPage, () => privacyPage),
-    route(api.supportPage, (ctx) => supportPage(ctx.settings.SUPPORT_EMAIL)),
+    route(api.supportPage, (ctx) => supportPage(contactAddress(ctx.settings))),
     route(api.eventLinkPage, (_, { params }) =>
       linkPage('See this event', appPaths.event(params.id)),
     ),

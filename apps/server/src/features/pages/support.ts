@@ -25,14 +25,15 @@ const ANSWERS = `
     <p>In the app, go to <b>Profile › Settings › Delete account</b>.</p>
   </section>`;
 
-export function supportPage(supportEmail: string | undefined): string {
-  const contact = supportEmail
-    ? `<a href="mailto:${supportEmail}">${supportEmail}</a>`
-    : 'Reply to any email from Hereabouts.';
-
+export function supportPage(contactAddress: string): string {
   return renderPage({
     title: 'Support',
     lead: 'Quick answers, and how to reach us.',
-    content: `<section><h2>Write to us</h2><p>${contact}</p></section>${ANSWERS}`,
+    content: `
+      <section>
+        <h2>Write to us</h2>
+        <p><a href="mailto:${contactAddress}">${contactAddress}</a></p>
+      </section>
+      ${ANSWERS}`,
   });
 }
