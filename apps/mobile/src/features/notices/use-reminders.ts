@@ -1,6 +1,7 @@
+import type { EventView } from '@hereabouts/contract';
 import { useEffect } from 'react';
+import { useCatchUp } from '../../core/live';
 import { createSavedMemberStore } from '../../core/member-stores';
-import { useIsForeground } from '../../core/online';
 import { outside } from '../../core/outside';
 import { usePlans } from '../../core/plans';
 import { remindersFor } from './reminders';
@@ -16,21 +17,22 @@ async function askForPermission(): Promise<void> {
   usePermission.setState({ wasAsked: true });
 }
 
+function remindOf(plans: EventView[] | undefined): void {
+  if (plans) void outside().notifications.setReminders(remindersFor(plans, new Date()));
+}
+
 /** Keeps the phone's reminders in step with Plans. The first plan is the moment to ask for permission. */
 export function useReminders(): void {
   // The first page only, since iOS keeps no more than 64 reminders.
   const plans = usePlans('upcoming').data?.pages[0]?.events;
   const hasPlans = !!plans?.length;
   const { wasAsked } = usePermission();
-  const isForeground = useIsForeground();
 
   useEffect(() => {
     if (hasPlans && !wasAsked) void askForPermission();
   }, [hasPlans, wasAsked]);
 
-  // Also after the prompt, and after a visit to Settings: either may have brought permission.
-  useEffect(() => {
-    if (plans && isForeground)
-      void outside().notifications.setReminders(remindersFor(plans, new Date()));
-  }, [plans, wasAsked, isForeground]);
+  // Also after the prompt, and on a return from Settings: either may have brought permission.
+  useEffect(() => remindOf(plans), [plans, wasAsked]);
+  useCatchUp(() => remindOf(plans));
 }
