@@ -52,8 +52,11 @@ export function openEvent(event: EventView): void {
   goTo('Event', { eventId: event.id });
 }
 
-export function cachedEvent(id: string): EventView | undefined {
-  return queryClient.getQueryData(keyOf(id));
+/** Every event that has been opened and is still in the cache. */
+export function cachedEvents(): EventView[] {
+  return queryClient
+    .getQueriesData<EventView>({ queryKey: [api.getEvent.path] })
+    .flatMap(([, event]) => event ?? []);
 }
 
 export function refreshEvent(id: string): Promise<void> {

@@ -1,12 +1,12 @@
 import type { EventView } from '@hereabouts/contract';
 
 /**
- * Whether a private event closed to the member between two readings of their upcoming plans.
- * One that has ended counts too, since they may have been removed before it did.
+ * Whether the phone holds the details of a private event that the upcoming plans no longer show.
+ * One that has since ended counts too: the member may have been removed before it did.
  */
-export function hasLostPrivateSeat(before: EventView[], after: EventView[]): boolean {
-  const stillOpen = new Set(after.filter((event) => !event.detailsHidden).map(({ id }) => id));
-  return before.some(
-    (event) => event.visibility === 'private' && !event.detailsHidden && !stillOpen.has(event.id),
-  );
+export function hasLostPrivateSeat(held: EventView[], plans: EventView[]): boolean {
+  const stillOpen = new Set(plans.filter((event) => !event.detailsHidden).map(({ id }) => id));
+  return held
+    .filter((event) => event.visibility === 'private' && !event.detailsHidden)
+    .some((event) => event.status === 'scheduled' && !stillOpen.has(event.id));
 }

@@ -1,6 +1,6 @@
 import { api } from '@hereabouts/contract';
 import { useMemo } from 'react';
-import { cachedEvent, useEventUpdates } from '../../core/events';
+import { cachedEvents, useEventUpdates } from '../../core/events';
 import { forgetWhatWasSeen } from '../../core/forget';
 import { usePlans } from '../../core/plans';
 import { refresh } from '../../core/queries';
@@ -12,18 +12,14 @@ export function usePlanSync(): void {
   const { data, hasNextPage } = usePlans('upcoming');
   const plans = useMemo(() => data?.pages.flatMap((page) => page.events) ?? [], [data]);
 
-  function mayBePlan(eventId: string): boolean {
-    const isListed = plans.some(({ id }) => id === eventId);
-    return isListed || hasNextPage || !!cachedEvent(eventId)?.participation;
-  }
-
   // Most updates are about strangers' events on the map, and those change no plan.
   useEventUpdates((eventIds) => {
-    if (eventIds.some(mayBePlan)) void refresh(api.getPlans);
+    const mine = [...plans, ...cachedEvents()].filter((event) => event.participation !== null);
+    if (hasNextPage || mine.some(({ id }) => eventIds.includes(id))) void refresh(api.getPlans);
   });
 
   // The server's word to forget a private event reaches only an app that is connected just then.
   useOnChange(plans, (before) => {
-    if (data && hasLostPrivateSeat(before, plans)) forgetWhatWasSeen();
+    if (data && hasLostPrivateSeat([...before, ...cachedEvents()], plans)) forgetWhatWasSeen();
   });
 }
