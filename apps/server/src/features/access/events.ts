@@ -8,10 +8,11 @@ export function canSeeEvent(viewerId: string): RawBuilder<boolean> {
 }
 
 export function isGoing(viewerId: string): RawBuilder<boolean> {
-  return sql`exists (
-    select from participations as seat
-    where seat.event_id = events.id and seat.user_id = ${viewerId} and seat.state = 'joined'
-  )`;
+  // Unlike `exists`, this reads the viewer's seats once, however many events it is asked about.
+  return sql`(events.id in (
+    select event_id from participations as seat
+    where seat.user_id = ${viewerId} and seat.state = 'joined'
+  ))`;
 }
 
 /** Title, description, cover, address, exact pin and guests. */

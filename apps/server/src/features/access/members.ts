@@ -4,13 +4,22 @@ import { type Expression, type RawBuilder, sql } from 'kysely';
 /** A member's id, or a column that holds one: `sql.ref('conversationMembers.userId')`. */
 export type MemberId = string | Expression<string>;
 
+function blockedEitherWayBy(memberId: MemberId): RawBuilder<string> {
+  return sql`(
+    select blocked_id from blocks as given where given.blocker_id = ${memberId}
+    union all
+    select blocker_id from blocks as received where received.blocked_id = ${memberId}
+  )`;
+}
+
 /** Neither the viewer nor the member in `column` has blocked the other. */
 export function hasNoBlockWith(viewerId: MemberId, column: string): RawBuilder<boolean> {
-  const other = sql.ref(column);
-  return sql`(
-    not exists (select from blocks where blocker_id = ${viewerId} and blocked_id = ${other})
-    and not exists (select from blocks where blocked_id = ${viewerId} and blocker_id = ${other})
-  )`;
+  // The blocks of the one who stays the same are read once, not looked up for every row.
+  const [same, varying] =
+    typeof viewerId === 'string'
+      ? [viewerId, sql.ref(column)]
+      : [sql.ref<string>(column), viewerId];
+  return sql`((${varying} in ${blockedEitherWayBy(same)}) is not true)`;
 }
 
 /** Who may see whom. Every list, count, socket event and notice goes through this. */
