@@ -61,12 +61,15 @@ describe('the order', () => {
     expect(await namesInPeople(viewer)).toEqual(['Near', 'Between', 'Far']);
   });
 
-  test('goes by kilometres and not by degrees', async () => {
+  test('goes by kilometres, even when a page of others is nearer in degrees', async () => {
     const inTromso = await world.member({ position: { latitude: 69.65, longitude: 18.95 } });
-    await world.member({ displayName: 'North', position: { latitude: 69.75, longitude: 18.95 } });
+    await world.members(10, {
+      displayName: 'North',
+      position: { latitude: 69.75, longitude: 18.95 },
+    });
     await world.member({ displayName: 'East', position: { latitude: 69.65, longitude: 19.15 } });
 
-    expect(await namesInPeople(inTromso)).toEqual(['East', 'North']);
+    expect(await namesInPeople(inTromso)).toEqual(['East', ...Array(9).fill('North')]);
   });
 });
 

@@ -33,6 +33,12 @@ const CREDITS = [
     caption: 'The icons, under the MIT License',
     url: 'https://ionic.io/ionicons',
   },
+  {
+    icon: 'happy',
+    title: 'Notionists',
+    caption: 'The verification poses, by Zoish through DiceBear, under CC0',
+    url: 'https://www.dicebear.com/styles/notionists/',
+  },
 ] as const;
 
 export function CreditsScreen(): ReactNode {

@@ -1,6 +1,6 @@
 export const people = `
-  -- Narrow on purpose: it is rewritten every few minutes for each active member, and People
-  -- scans a whole city of it. The last three columns are copies, so that the scan needs no join.
+  -- Narrow on purpose: it is rewritten every few minutes for each active member.
+  -- The last three columns are copies from users, so that People filters without a join.
   create table presence (
     user_id uuid primary key references users on delete cascade,
     position point not null,
@@ -8,8 +8,9 @@ export const people = `
     birth_date date not null,
     sleep_mode boolean not null,
     interests text[] not null
-  );
-  create index on presence using gist (position);
+  ) with (fillfactor = 90);
+  -- GiST takes a range but not a plain date.
+  create index on presence using gist (position, daterange(birth_date, birth_date, '[]'));
 
   create table friend_links (
     id uuid primary key default gen_random_uuid(),

@@ -9,7 +9,6 @@ import { Tappable } from '../../components/tappable';
 import { Text } from '../../components/text';
 import { goTo } from '../../core/navigate';
 import { useMe } from '../../core/session-state';
-import { space } from '../../core/theme';
 
 export function ProfileSummary(): ReactNode {
   const { id, displayName, age, bio, photoUrls, interests, verification } = useMe();

@@ -6,17 +6,18 @@ import { sqlPoint } from '../../core/sql';
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
-/** The haversine of the angle from `centre`. It grows with the distance, so it sorts the same. */
-export function haversineFrom({ latitude, longitude }: Point): RawBuilder<number> {
-  return sql`(
-    1 - cos(radians(position[1] - ${latitude}))
-    + ${Math.cos(latitude * RADIANS_PER_DEGREE)} * cos(radians(position[1]))
-      * (1 - cos(radians(position[0] - ${longitude})))
-  ) / 2`;
+/** The contract's `haversineKm`, in SQL. */
+export function kmFrom({ latitude, longitude }: Point): RawBuilder<number> {
+  return sql`${sql.lit(2 * EARTH_RADIUS_KM)} * asin(least(1, sqrt(
+    sin(radians(position[1] - ${latitude}) / 2) ^ 2
+    + sin(radians(position[0] - ${longitude}) / 2) ^ 2
+      * cos(radians(position[1])) * ${Math.cos(latitude * RADIANS_PER_DEGREE)}
+  )))`;
 }
 
 /** The index can search a box but not a circle on a globe. */
-function isInBoxAround({ latitude, longitude }: Point, angle: number): RawBuilder<boolean> {
+export function isInBoxAround({ latitude, longitude }: Point, km: number): RawBuilder<boolean> {
+  const angle = km / EARTH_RADIUS_KM;
   const halfHeight = angle / RADIANS_PER_DEGREE;
   const holdsPole = Math.abs(latitude) + halfHeight >= 90;
   const halfWidth = holdsPole
@@ -33,11 +34,4 @@ function isInBoxAround({ latitude, longitude }: Point, angle: number): RawBuilde
     return sql`position <@ box(${southWest}, ${northEast})`;
   });
   return sql`(${sql.join(inBoxes, sql` or `)})`;
-}
-
-export function isWithinKm(centre: Point, km: number): RawBuilder<boolean> {
-  const angle = km / EARTH_RADIUS_KM;
-  return sql`(
-    ${isInBoxAround(centre, angle)} and ${haversineFrom(centre)} <= ${Math.sin(angle / 2) ** 2}
-  )`;
 }

@@ -13,7 +13,7 @@ import type { Viewer } from '../../core/sessions';
 import { isAnyOf } from '../../core/sql';
 import { mutualFriendCount } from '../access/friends';
 import { memberJson } from '../access/members';
-import { isBoosted, rankPeople } from './ranking';
+import { countPeople, isBoosted, rankPeople } from './ranking';
 
 const { pageSize, freeRows, lockedCount } = PEOPLE_LIMITS;
 
@@ -46,19 +46,22 @@ async function readPeople(ctx: Context, viewer: Viewer, userIds: string[]): Prom
 export async function listPeople(
   ctx: Context,
   viewer: Viewer,
-  query: PeopleQuery,
+  { offset, ...filters }: PeopleQuery,
 ): Promise<PeoplePage> {
   const page = { people: [], lockedCount: 0, nextOffset: null, needsLocation: !viewer.position };
   if (!viewer.position) return page;
-  const search = { ...query, viewerId: viewer.id, centre: viewer.position };
+  const search = { ...filters, viewerId: viewer.id, centre: viewer.position };
 
   if (viewer.isPremium) {
-    const ids = await rankPeople(ctx, { ...search, limit: pageSize + 1 });
+    const ids = await rankPeople(ctx, search, { offset, limit: pageSize + 1 });
     const people = await readPeople(ctx, viewer, ids.slice(0, pageSize));
-    return { ...page, people, nextOffset: ids.length > pageSize ? query.offset + pageSize : null };
+    return { ...page, people, nextOffset: ids.length > pageSize ? offset + pageSize : null };
   }
 
-  const ids = await rankPeople(ctx, { ...search, offset: 0, limit: freeRows + lockedCount });
-  const people = await readPeople(ctx, viewer, ids.slice(0, freeRows));
-  return { ...page, people, lockedCount: Math.max(0, ids.length - freeRows) };
+  const [ids, count] = await Promise.all([
+    rankPeople(ctx, search, { offset: 0, limit: freeRows }),
+    countPeople(ctx, search, freeRows + lockedCount),
+  ]);
+  const people = await readPeople(ctx, viewer, ids);
+  return { ...page, people, lockedCount: Math.max(0, count - freeRows) };
 }
