@@ -3,20 +3,21 @@ import { markRead } from '@hereabouts/server/src/features/chat/read-markers';
 import { sendMessage } from '@hereabouts/server/src/features/chat/send-message';
 import type { Line } from './script';
 import { drawSkyline } from './skyline';
-import { isTestLogin, minutesAgo, type Stage, upload } from './stage';
+import { minutesAgo, type Stage, upload } from './stage';
 
 const MINUTES_BETWEEN_LINES = 4;
 
 interface Chat {
   conversationId: string;
-  memberNames: string[];
+  /** Those who have read it all. Anyone else has read as far as they wrote. */
+  readers: string[];
   lines: Line[];
 }
 
-/** The chat ends just before now. Test logins have read as far as they wrote, and others all of it. */
+/** The chat ends just before the stage's now. */
 export async function holdChat(
   stage: Stage,
-  { conversationId, memberNames, lines }: Chat,
+  { conversationId, readers, lines }: Chat,
 ): Promise<void> {
   const sent: Message[] = [];
   for (const [index, { from, text, photo, replyTo }] of lines.entries()) {
@@ -33,7 +34,7 @@ export async function holdChat(
     sent.push(message);
   }
 
-  for (const name of memberNames.filter((one) => !isTestLogin(one))) {
+  for (const name of readers) {
     await markRead(stage, stage.member(name).id, { conversationId, seq: sent.at(-1)?.seq ?? 0 });
   }
 }

@@ -18,6 +18,9 @@ import { PEOPLE, type Plan } from './script';
 import { drawSkyline } from './skyline';
 import { DAY_MINUTES, isTestLogin, minutesAgo, skipIfRefused, type Stage, upload } from './stage';
 
+/** Test logins have yet to read the end of any chat that is younger than this. */
+const UNREAD_FOR_MINUTES = 90;
+
 /** A time of today that has passed falls tomorrow. */
 function startOf({ start }: Plan, now: Date): Date {
   if (typeof start === 'number')
@@ -75,13 +78,16 @@ async function fillSeats(stage: Stage, plan: Plan, { id }: EventView): Promise<v
 /** `quietMinutes` is how long the event's chat has been silent, so that chats differ in age. */
 async function playOut(stage: Stage, plan: Plan, key: string, quietMinutes: number): Promise<void> {
   const startAt = startOf(plan, stage.now());
-  const then = minutesAgo(stage, Math.max(quietMinutes, differenceInMinutes(stage.now(), startAt)));
+  const ageMinutes = Math.max(quietMinutes, differenceInMinutes(stage.now(), startAt));
+  const then = minutesAgo(stage, ageMinutes);
 
   const event = await publish(minutesAgo(then, 2 * DAY_MINUTES), plan, startAt, key);
   await fillSeats(then, plan, event);
   if (event.conversationId && plan.chat.length > 0) {
-    const memberNames = [plan.host, ...guestsOf(plan)];
-    await holdChat(then, { conversationId: event.conversationId, memberNames, lines: plan.chat });
+    const readers = [plan.host, ...guestsOf(plan)].filter(
+      (name) => !isTestLogin(name) || ageMinutes > UNREAD_FOR_MINUTES,
+    );
+    await holdChat(then, { conversationId: event.conversationId, readers, lines: plan.chat });
   }
   if (plan.cancelled) await cancelEvent(then, stage.member(plan.host), event.id);
 }

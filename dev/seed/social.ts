@@ -46,7 +46,7 @@ export async function holdDirectChats(stage: Stage): Promise<void> {
     );
     await holdChat(minutesAgo(stage, 15 + index * 400), {
       conversationId,
-      memberNames: between,
+      readers: between.filter((name) => !isTestLogin(name)),
       lines: chat,
     });
   }
