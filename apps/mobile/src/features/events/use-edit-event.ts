@@ -17,12 +17,15 @@ function repeatProblem(problem: string | undefined): void {
 
 export function useEditEvent(event: EventView): EventForm & { save: () => void } {
   const [opened] = useState(() => toValues(event));
+  const [lastSent, setLastSent] = useState(opened);
   const { form, coverUpload } = useEventForm(opened, opened.startAt);
   const leaveSaved = useDiscardGuard(form.formState.isDirty, 'Discard your changes?');
 
   async function send(values: EventValues): Promise<void> {
+    // The last try may have landed unanswered, so a field that was changed back is sent too.
+    const body = { ...changesBetween(opened, values), ...changesBetween(lastSent, values) };
+    setLastSent(values);
     try {
-      const body = changesBetween(opened, values);
       await storeEvent(await call(api.updateEvent, { params: { id: event.id }, body }));
       showDone('Event updated');
       leaveSaved(goBack);
