@@ -4,6 +4,17 @@ import { tap, test } from './fixtures';
 const LIBRARY = { latitude: 41.8763, longitude: -87.6282 };
 const SIXTY_METRES_NORTH = { ...LIBRARY, latitude: 41.87684 };
 
+function pinOf(page, title) {
+  return page.getByRole('button', { name: `${title}, Food & Drink` });
+}
+
+/** The pins' titles in an order in which no card covers the next pin. */
+async function fromTopToBottom(page, titles) {
+  const tops = {};
+  for (const title of titles) tops[title] = (await pinOf(page, title).boundingBox()).y;
+  return titles.toSorted((a, b) => tops[a] - tops[b]);
+}
+
 /** Drags from near the top of `locator`, by `distance` down the screen. */
 async function swipe(page, locator, distance) {
   await locator.hover({ position: { x: 100, y: 8 } });
@@ -27,8 +38,8 @@ test('a cluster zooms to the street, where each fanned pin can be tapped', async
 
   await tap(page, 'Zoom to 15 events');
 
-  for (const title of titles) {
-    await tap(page, `${title}, Food & Drink`);
+  for (const title of await fromTopToBottom(page, titles)) {
+    await pinOf(page, title).click();
     await expect(card.getByText(title, { exact: true })).toBeVisible();
   }
 });
@@ -38,7 +49,7 @@ test('a swipe down closes the card', async ({ world, openApp }) => {
   await host.createEvent({ title: 'Chess' });
   const page = await openApp(viewer);
   const card = page.getByTestId('preview-card');
-  await tap(page, 'Chess, Food & Drink');
+  await pinOf(page, 'Chess').click();
   await expect(card.getByText('Chess')).toBeVisible();
 
   await swipe(page, card, 220);

@@ -3,7 +3,7 @@ import { type Camera, type Viewport, ZOOM } from '../../device/maps';
 import { heightOf, middleOf, scaleAt, widthOf } from './bounds';
 
 const FIT_SHARE = 0.7;
-const CLEAR_OF_CARD_POINTS = 40;
+const CLEAR_OF_CARD_POINTS = 64;
 
 /** The camera that fits a cluster's events. Events on one spot take it to street level. */
 export function cameraToFit(bounds: Bounds, viewport: Viewport): Camera {
@@ -20,5 +20,5 @@ export function cameraToFit(bounds: Bounds, viewport: Viewport): Camera {
 /** The camera that lifts a pin above the middle, clear of its card. Null if it is there already. */
 export function cameraToLift(point: Point, { centre, zoom }: Viewport): Camera | null {
   const latitude = point.latitude - CLEAR_OF_CARD_POINTS * scaleAt(point, zoom).up;
-  return latitude < centre.latitude ? { centre: { ...point, latitude }, zoom } : null;
+  return latitude < centre.latitude ? { centre: { ...centre, latitude }, zoom } : null;
 }

@@ -2,7 +2,7 @@ import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import type { Bounds, MapEvent } from '@hereabouts/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Banner } from '../../components/banner';
+import { EmptyState } from '../../components/empty-state';
 import { EventRow } from '../../components/event-row';
 import { useTabBarReach } from '../../components/screen';
 import { describeStart } from '../../core/event-times';
@@ -43,9 +43,10 @@ export function HereList({ here: { events, busiest }, onZoomTo }: Props): ReactN
       renderItem={({ item }: { item: MapEvent }) => <HereRow event={item} now={now} />}
       ListHeaderComponent={
         busiest && (
-          <Banner
+          <EmptyState
             icon="search"
-            message="There are too many to list them all"
+            title="Too many to list"
+            body="Zoom in, or choose a category, to see each one."
             action={{ label: 'Zoom in', onPress: () => onZoomTo(busiest.bounds) }}
           />
         )
