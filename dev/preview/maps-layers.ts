@@ -13,7 +13,7 @@ export const LAYERS = [
   { name: 'highway', width: 38 },
 ] as const;
 
-export type LayerName = (typeof LAYERS)[number]['name'];
+type LayerName = (typeof LAYERS)[number]['name'];
 
 export interface StreetTile {
   x: number;

@@ -31,9 +31,20 @@ const bboxSchema = z
   })
   .refine(({ south, north }) => south <= north, BBOX_FORM);
 
+/** Only real zones get in, a few hundred at most. Asking Intl each time would slow every viewport. */
+const zoneNames = new Map<string, string>();
+
+function standardNameOf(timeZone: string): string {
+  const key = timeZone.toLowerCase();
+  const name =
+    zoneNames.get(key) ?? new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
+  zoneNames.set(key, name);
+  return name;
+}
+
 const timeZoneSchema = z.string().transform((timeZone, ctx) => {
   try {
-    return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
+    return standardNameOf(timeZone);
   } catch {
     ctx.addIssue('That time zone is not known');
     return z.NEVER;

@@ -9,7 +9,7 @@ const CLUSTER_RADIUS = 56;
 /** Several events under one disc. The server's counted cells are clusters already. */
 export type Cluster = MapCell;
 
-export interface Pin {
+interface Pin {
   event: MapEvent;
   /** Where the pin is drawn, which in a fan is beside the event's own place. */
   point: Point;

@@ -2,7 +2,7 @@ import type { Point } from '@hereabouts/contract';
 import { scaleAt } from './bounds';
 
 /** From the middle of one fanned pin to the next, in points. */
-export const PIN_SPACING = 54;
+const PIN_SPACING = 54;
 const MOST_IN_FIRST_RING = 8;
 
 function ringAround(centre: Point, radius: number, count: number, zoom: number): Point[] {
