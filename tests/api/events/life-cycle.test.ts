@@ -1,3 +1,4 @@
+import { hideEvent } from '@hereabouts/server/src/features/events/close-events';
 import { recordEndings } from '@hereabouts/server/src/features/events/record-endings';
 import { describe, expect, test } from 'vitest';
 import { DAY, HOUR, MINUTE } from '../../support/time';
@@ -98,6 +99,28 @@ describe('cancelling', () => {
     await expect(host.updateEvent(event, { title: 'Back on' })).rejects.toMatchObject({
       code: 'event_cancelled',
     });
+  });
+});
+
+describe('hiding', () => {
+  test('tells the host and the guests', async () => {
+    const [host, guest] = await world.members(2);
+    const event = await guest.join(await host.createEvent({ title: 'Tacos' }));
+
+    await hideEvent(world.server.ctx, event.id);
+
+    expect(await world.mailTo(host.email)).toMatchObject([{ subject: 'Tacos was taken down' }]);
+    expect(await world.mailTo(guest.email)).toMatchObject([{ subject: 'Tacos was taken down' }]);
+  });
+
+  test('an event that is over tells no one', async () => {
+    const [host, guest] = await world.members(2);
+    const event = await guest.join(await host.createEvent());
+    await world.advanceClock(DAY);
+
+    await hideEvent(world.server.ctx, event.id);
+
+    expect(await world.mailTo(guest.email)).toEqual([]);
   });
 });
 
