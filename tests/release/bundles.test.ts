@@ -17,7 +17,7 @@ async function readJson(path) {
 async function buildBundle(project, platform, settings) {
   const output = join(scratch, project, platform);
   const flags = ['--platform', platform, '--output-dir', output, ...BYTECODE_FLAGS];
-  await expo(['export', '--source-maps', ...flags, project], settings);
+  await expo(project, ['export', '--source-maps', ...flags], settings);
 
   const { fileMetadata } = await readJson(join(output, 'metadata.json'));
   const file = join(output, fileMetadata[platform].bundle);

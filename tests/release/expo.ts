@@ -10,8 +10,8 @@ export const RELEASE_SETTINGS = {
   GOOGLE_MAPS_IOS_KEY: 'ios-map-key',
 };
 
-/** Runs Expo's command line with these settings and no others, and returns what it printed. */
-export async function expo(args, settings) {
+/** Runs Expo's command line in `project` with only these settings, and returns what it printed. */
+export async function expo(project, args, settings) {
   const { PATH, HOME } = process.env;
   const env = {
     PATH,
@@ -21,7 +21,10 @@ export async function expo(args, settings) {
     EXPO_NO_DOTENV: '1',
     ...settings,
   };
-  const { stdout } = await promisify(execFile)('node_modules/.bin/expo', args, { env });
+  const { stdout } = await promisify(execFile)(resolve('node_modules/.bin/expo'), args, {
+    cwd: project,
+    env,
+  });
   return stdout;
 }
 

@@ -18,7 +18,7 @@ beforeAll(async () => {
   for (const name of ['package.json', 'app.config.ts', 'config', 'assets']) {
     await cp(join('apps/mobile', name), join(project, name), { recursive: true });
   }
-  await expo(['prebuild', project, '--no-install'], {
+  await expo(project, ['prebuild', '--no-install'], {
     ...RELEASE_SETTINGS,
     GOOGLE_WEB_CLIENT_ID: 'web.apps.googleusercontent.com',
     GOOGLE_IOS_CLIENT_ID: 'ios.apps.googleusercontent.com',

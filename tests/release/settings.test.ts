@@ -3,7 +3,7 @@ import { expo, RELEASE_SETTINGS } from './expo';
 
 async function configWith(changes) {
   return JSON.parse(
-    await expo(['config', 'apps/mobile', '--json'], { ...RELEASE_SETTINGS, ...changes }),
+    await expo('apps/mobile', ['config', '--json'], { ...RELEASE_SETTINGS, ...changes }),
   );
 }
 
