@@ -72,6 +72,29 @@ test('the preview card', async ({ world, openApp }) => {
   await shootWhen(page, 'You’re in', 'preview-joined');
 });
 
+test('a private event’s card', async ({ world, openApp }) => {
+  const [sam, noor] = await cast(world, 'Sam', 'Noor');
+  await sam.join(await hostRooftop(world, noor, 6));
+  const page = await openApp(sam);
+  await tap(page, /^Private event, /);
+  await shootWhen(page, 'Waiting for Noor', 'preview-requested');
+});
+
+test('an event that is loading, then gone', async ({ world, openApp }) => {
+  const { sam, maya, event } = await setUpTacos(world, 6);
+  const page = await openApp(sam);
+  await page.route(`**/events/${event.id}`, () => undefined);
+  await tap(page, /^Tacos by the river, /);
+  await shoot(page, 'preview-loading');
+  await page.goto(`/?link=${appPaths.event(event.id)}`);
+  await expect(page.getByRole('progressbar').last()).toBeVisible();
+  await shoot(page, 'event-loading');
+
+  await page.unrouteAll();
+  await maya.block(sam);
+  await shootWhen(page, 'This event isn’t available.', 'event-unavailable');
+});
+
 test('a private event', async ({ world, openApp }) => {
   const [sam, noor] = await cast(world, 'Sam', 'Noor');
   const event = await hostRooftop(world, noor, 2);

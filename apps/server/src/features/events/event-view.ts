@@ -5,8 +5,10 @@ import {
   PRIVATE_EVENT_TITLE,
   roundedDistanceKm,
 } from '@hereabouts/contract';
-import { type RawBuilder, sql } from 'kysely';
+import { type Compilable, type RawBuilder, sql } from 'kysely';
+import { compileOnce } from '../../core/compile-once';
 import type { Context } from '../../core/context';
+import type { Database } from '../../core/database';
 import { Refusal } from '../../core/refusal';
 import type { Viewer } from '../../core/sessions';
 import { isAnyOf } from '../../core/sql';
@@ -94,18 +96,17 @@ function toEventView(row: ViewRow, viewer: Viewer, now: Date): EventView {
   };
 }
 
-/** The events among `eventIds` that the viewer may see, as they may see them, in that order. */
-export async function readEvents(
-  ctx: Context,
-  viewer: Viewer,
-  eventIds: string[],
-): Promise<EventView[]> {
-  const rows = await ctx.db
+function selectViews(
+  db: Database,
+  viewerId: string,
+  which: RawBuilder<boolean>,
+): Compilable<ViewRow> {
+  return db
     .selectFrom('events')
     .innerJoin('users as host', 'host.id', 'events.hostId')
     .innerJoin('conversations', 'conversations.eventId', 'events.id')
     .leftJoin('participations as own', (join) =>
-      join.onRef('own.eventId', '=', 'events.id').on('own.userId', '=', viewer.id),
+      join.onRef('own.eventId', '=', 'events.id').on('own.userId', '=', viewerId),
     )
     .selectAll('events')
     .select([
@@ -113,19 +114,36 @@ export async function readEvents(
       'own.note',
       'conversations.id as conversationId',
       memberJson('host').as('host'),
-      guestsFor(viewer.id).as('guests'),
-      canSeeEventDetails(viewer.id).as('seesDetails'),
-      pendingRequestCountFor(viewer.id).as('pendingRequestCount'),
+      guestsFor(viewerId).as('guests'),
+      canSeeEventDetails(viewerId).as('seesDetails'),
+      pendingRequestCountFor(viewerId).as('pendingRequestCount'),
     ])
-    .where(isAnyOf('events.id', eventIds))
-    .where(canSeeEvent(viewer.id))
-    .orderBy(sql`array_position(${eventIds}::uuid[], events.id)`)
-    .execute();
-  return rows.map((row) => toEventView(row, viewer, ctx.now()));
+    .where(which)
+    .where(canSeeEvent(viewerId));
 }
 
+/** The events among `eventIds` that the viewer may see, as they may see them, in that order. */
+export async function readEvents(
+  ctx: Context,
+  viewer: Viewer,
+  eventIds: string[],
+): Promise<EventView[]> {
+  if (eventIds.length === 0) return [];
+  const { rows } = await ctx.db.executeQuery(
+    selectViews(ctx.db, viewer.id, isAnyOf('events.id', eventIds)),
+  );
+  return rows
+    .sort((a, b) => eventIds.indexOf(a.id) - eventIds.indexOf(b.id))
+    .map((row) => toEventView(row, viewer, ctx.now()));
+}
+
+// Not `readEvents` with one id: PostgreSQL plans anew for every list, and keeps this plan.
+const selectView = compileOnce((db, viewerId: string, eventId: string) =>
+  selectViews(db, viewerId, sql`events.id = ${eventId}`),
+);
+
 export async function readEvent(ctx: Context, viewer: Viewer, eventId: string): Promise<EventView> {
-  const [event] = await readEvents(ctx, viewer, [eventId]);
-  if (!event) throw new Refusal('event_not_available');
-  return event;
+  const [row] = await selectView(ctx.db, viewer.id, eventId);
+  if (!row) throw new Refusal('event_not_available');
+  return toEventView(row, viewer, ctx.now());
 }

@@ -1,4 +1,5 @@
 import { type EventView, isFull, JOINING_LIMITS } from '@hereabouts/contract';
+import { compileOnce } from '../../core/compile-once';
 import { type Context, inTransaction } from '../../core/context';
 import { Refusal } from '../../core/refusal';
 import type { Viewer } from '../../core/sessions';
@@ -9,17 +10,20 @@ import { requireScheduled } from '../events/status';
 import { tellHostOfRequest } from './notices';
 import { findStanding, hasSeatOrRequest, moveTo } from './participation';
 
-/** Whether a newcomer can be told "full" without waiting for the lock. */
-async function isPlainlyFull(ctx: Context, viewer: Viewer, eventId: string): Promise<boolean> {
-  const event = await ctx.db
+const selectSeats = compileOnce((db, viewerId: string, eventId: string) =>
+  db
     .selectFrom('events')
     .leftJoin('participations as own', (join) =>
-      join.onRef('own.eventId', '=', 'events.id').on('own.userId', '=', viewer.id),
+      join.onRef('own.eventId', '=', 'events.id').on('own.userId', '=', viewerId),
     )
     .select(['status', 'finishAt', 'participantCount', 'maxParticipants', 'own.state'])
     .where('events.id', '=', eventId)
-    .where(canSeeEvent(viewer.id))
-    .executeTakeFirst();
+    .where(canSeeEvent(viewerId)),
+);
+
+/** Whether a newcomer can be told "full" without waiting for the lock. */
+async function isPlainlyFull(ctx: Context, viewer: Viewer, eventId: string): Promise<boolean> {
+  const [event] = await selectSeats(ctx.db, viewer.id, eventId);
   if (!event) throw new Refusal('event_not_available');
 
   requireScheduled(event, ctx.now());
