@@ -56,6 +56,12 @@ describe('a request', () => {
     await expect(askToBeFriends(sam, maya)).rejects.toMatchObject({ code: 'member_not_available' });
   });
 
+  test('sent at the moment that its sender deletes their account is not left behind', async () => {
+    await Promise.allSettled([sam.call(api.deleteMe), askToBeFriends(sam, maya)]);
+
+    expect(await maya.call(api.getFriendRequests)).toMatchObject({ received: [] });
+  });
+
   test('that crosses another at the same moment makes a friendship', async () => {
     await Promise.all([askToBeFriends(sam, maya), askToBeFriends(maya, sam)]);
 

@@ -7,8 +7,6 @@ export function isListedInPeople(now: Date): RawBuilder<boolean> {
   return sql`(
     presence.active_at > ${subHours(now, PEOPLE_LIMITS.activeHours)}
     and not presence.sleep_mode
-    and not exists (
-      select from users as reported where reported.id = presence.user_id and reported.under_review
-    )
+    and presence.user_id not in (select id from users where under_review)
   )`;
 }

@@ -13,16 +13,19 @@ export interface Link {
 
 /**
  * Every change between two members locks both, in one order. Crossed requests, a request against
- * a block, and many requests from one member then happen one after another.
+ * a block, and many requests from one member then happen one after another. It returns whether
+ * both accounts still exist.
  */
-export async function lockPair(tx: Context, userId: string, otherId: string): Promise<void> {
-  await tx.db
+export async function lockPair(tx: Context, userId: string, otherId: string): Promise<boolean> {
+  const locked = await tx.db
     .selectFrom('users')
     .select('id')
     .where(isAnyOf('id', [userId, otherId]))
+    .where('deletedAt', 'is', null)
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();
+  return locked.length === 2;
 }
 
 /** Locks the two members, and says how the viewer stands with the other. */
@@ -31,15 +34,14 @@ export async function lockFriendship(
   viewerId: string,
   otherId: string,
 ): Promise<Friendship> {
-  await lockPair(tx, viewerId, otherId);
+  const bothExist = await lockPair(tx, viewerId, otherId);
   const other = await tx.db
     .selectFrom('users')
     .select(friendshipWith(viewerId, 'users.id').as('friendship'))
     .where('id', '=', otherId)
-    .where('deletedAt', 'is', null)
     .where(canSeeMember(viewerId, 'users.id'))
     .executeTakeFirst();
-  if (!other) throw new Refusal('member_not_available');
+  if (!bothExist || !other) throw new Refusal('member_not_available');
   return other.friendship;
 }
 

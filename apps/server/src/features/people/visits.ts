@@ -15,7 +15,7 @@ export async function recordVisit(ctx: Context, visitor: Viewer, visitedId: stri
   await sql`
     insert into profile_visits (visitor_id, visited_id, day, visited_at)
     select id, ${visitedId}, ${now.toISOString()}, ${now} from users
-    where id = ${visitor.id} and not (sleep_mode and ${visitor.isPremium})
+    where id = ${visitor.id} and deleted_at is null and not (sleep_mode and ${visitor.isPremium})
     on conflict (visited_id, day, visitor_id) do update set visited_at = excluded.visited_at
   `.execute(ctx.db);
 }

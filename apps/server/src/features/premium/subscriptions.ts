@@ -20,12 +20,15 @@ function saveSubscription(
   { id, expiresAt }: Subscription,
 ): Promise<void> {
   return inTransaction(ctx, async (tx) => {
-    await tx.db
+    const member = await tx.db
       .selectFrom('users')
       .select('id')
       .where('id', '=', userId)
+      .where('deletedAt', 'is', null)
       .forNoKeyUpdate()
-      .execute();
+      .executeTakeFirst();
+    if (!member) throw new Refusal('signed_out');
+
     const saved = await tx.db
       .insertInto('subscriptions')
       .values({ id, userId, receipt, expiresAt })
