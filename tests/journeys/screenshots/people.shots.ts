@@ -1,4 +1,4 @@
-import { api, CATEGORIES } from '@hereabouts/contract';
+import { api, appPaths, CATEGORIES } from '@hereabouts/contract';
 import { expect } from '@playwright/test';
 import { askToBeFriends, birthDateAged, kmAway } from '../../support/people';
 import { tap, test } from '../fixtures';
@@ -68,7 +68,7 @@ test('a profile, from stranger to friend', async ({ world, openApp }) => {
     photoUrls: [...photoUrls, await priya.upload('profile')],
   });
   await priya.createEvent();
-  const page = await openApp(sam, { link: `/members/${priya.id}` });
+  const page = await openApp(sam, { link: appPaths.member(priya.id) });
   await page.getByText('Pastry cook').hover();
   await shoot(page, 'member');
 
@@ -88,7 +88,7 @@ test('friends and requests', async ({ world, openApp }) => {
   const { sam, priya, amara, maximiliana } = await populate(world);
   for (const member of [priya, maximiliana]) await askToBeFriends(member, sam);
   await askToBeFriends(sam, amara);
-  const page = await openApp(sam, { link: '/friends' });
+  const page = await openApp(sam, { link: appPaths.friends });
   await expect(page.getByRole('button', { name: 'Accept Priya' })).toBeVisible();
   await shoot(page, 'friends-requests');
 

@@ -87,6 +87,17 @@ describe('People', () => {
     expect(await findMayasRow()).toBeOnTheScreen();
   });
 
+  test('distances follow the member to a new place', async () => {
+    await openPeople();
+    await screen.findByText('3 km');
+
+    phone.setAppState('background');
+    usePretendLocation.setState({ point: kmAway(-5) });
+    phone.setAppState('active');
+
+    expect(await screen.findByText('8 km')).toBeOnTheScreen();
+  });
+
   test('the rows stay while the phone is offline', async () => {
     await openPeople();
     await findMayasRow();

@@ -5,6 +5,7 @@ import {
 } from '@hereabouts/dev/stand-ins/billing';
 import { screen } from '@testing-library/react-native';
 import { kmAway, openProfile } from '../../support/people';
+import { DAY } from '../../support/time';
 import { openTab, setUpPhone, tap } from '../support';
 
 const { world, phone } = setUpPhone();
@@ -39,6 +40,20 @@ test('acceptance 12: the monthly plan unlocks visitors, and its expiry locks the
   phone.setAppState('active');
   expect(await screen.findByText('1 person visited this week')).toBeOnTheScreen();
   expect(screen.queryByText('Maya')).toBeNull();
+});
+
+test('Premium that has run out by the phone’s clock locks while offline', async () => {
+  await world.advanceClock(-40 * DAY);
+  await openFromProfile(/^Premium/);
+  await tap('Subscribe');
+  await screen.findByText('Welcome to Premium');
+
+  phone.setAirplaneMode(true);
+  await phone.launch();
+  await openTab('Profile');
+  await tap(/^Boost/);
+
+  expect(await screen.findByText('Boost with Premium')).toBeOnTheScreen();
 });
 
 test('a purchase from the People teaser shows the rest of the list', async () => {

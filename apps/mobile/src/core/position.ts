@@ -1,4 +1,4 @@
-import { api, type Point } from '@hereabouts/contract';
+import { api, type Point, snapToGrid } from '@hereabouts/contract';
 import { useEffect } from 'react';
 import type { LocationAccess } from '../device/location';
 import { call } from './http';
@@ -13,14 +13,14 @@ interface Position {
   /** `no_fix`: the phone may be asked where it is, but gives no answer. */
   status: 'locating' | 'found' | 'no_fix' | Exclude<LocationAccess, 'granted'>;
   point: Point | null;
-  /** Whether the server has been told in this session, so that its distances are current. */
-  isReported: boolean;
+  /** The grid cell that the server last took from this phone, and now measures distances from. */
+  reportedCell: Point | null;
 }
 
 export const usePosition = createMemberStore<Position>({
   status: 'locating',
   point: null,
-  isReported: false,
+  reportedCell: null,
 });
 
 /** The phone's own call can hang for good, so this gives up with null. */
@@ -37,7 +37,7 @@ export function findFix(): Promise<Point | null> {
 async function arriveAt(point: Point): Promise<void> {
   usePosition.setState({ status: 'found', point });
   await call(api.updateLocation, { body: point }).then(
-    () => usePosition.setState({ isReported: true }),
+    () => usePosition.setState({ reportedCell: snapToGrid(point) }),
     // The next round reports again.
     () => undefined,
   );

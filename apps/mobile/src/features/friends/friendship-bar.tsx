@@ -33,6 +33,7 @@ function Standing({ icon, tone, label, children }: StandingProps): ReactNode {
 /** The foot of a profile: how the viewer stands with the member, and the next step. */
 export function FriendshipBar({ member }: { member: MemberProfile }): ReactNode {
   const buttonFor = useFriendActions(member);
+  const unfriend = buttonFor('unfriend');
   const { friendship, conversationId } = member;
 
   switch (friendship) {
@@ -61,7 +62,12 @@ export function FriendshipBar({ member }: { member: MemberProfile }): ReactNode 
       return (
         <>
           <Standing icon="checkmark-circle" tone="going" label="Friends">
-            <TextButton label="Unfriend" tone="muted" {...buttonFor('unfriend')} />
+            <TextButton
+              label="Unfriend"
+              tone="muted"
+              disabled={unfriend.disabled || unfriend.busy}
+              onPress={unfriend.onPress}
+            />
           </Standing>
           <Button
             icon="chatbubble"

@@ -1,5 +1,6 @@
 import { api, type PeoplePage } from '@hereabouts/contract';
 import { useEffect } from 'react';
+import { shallow } from 'zustand/shallow';
 import { createSavedMemberStore } from '../../core/member-stores';
 import { type Pages, usePages } from '../../core/pages';
 import { usePosition } from '../../core/position';
@@ -12,16 +13,16 @@ export const usePeopleFilters = createSavedMemberStore<PeopleFilters>(
   { name: 'people-filters' },
 );
 
-function refreshOncePositionIsReported(): () => void {
+function refreshAfterEachMove(): () => void {
   return usePosition.subscribe((now, before) => {
-    if (now.isReported && !before.isReported) void refresh(api.getPeople);
+    if (!shallow(now.reportedCell, before.reportedCell)) void refresh(api.getPeople);
   });
 }
 
 export function usePeople(filters: PeopleFilters): Pages<PeoplePage> {
   const interests = filters.interests.join(',');
   useRefreshOnFocus(api.getPeople);
-  useEffect(() => refreshOncePositionIsReported(), []);
+  useEffect(() => refreshAfterEachMove(), []);
   return usePages((offset) =>
     queryFor(api.getPeople, { query: { ...filters, interests, offset } }),
   );
