@@ -31,7 +31,7 @@ export function PersonRow({ person }: { person: Person }): ReactNode {
       <Avatar member={person} size={60} />
       <View style={rowStyles.words}>
         <View style={styles.nameLine}>
-          <View style={rowStyles.words}>
+          <View style={styles.name}>
             <MemberName member={person} age={age} />
           </View>
           {boosted && (
@@ -58,6 +58,7 @@ export function PersonRow({ person }: { person: Person }): ReactNode {
 
 const styles = StyleSheet.create({
   nameLine: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  name: { flex: 1, marginRight: space.sm },
   inCommon: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   marks: { flexDirection: 'row', gap: space.xs, marginTop: space.xs },
   friends: { marginTop: space.xs },

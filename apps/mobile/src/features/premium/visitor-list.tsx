@@ -1,24 +1,16 @@
-import type { Visit } from '@hereabouts/contract';
 import type { ReactNode } from 'react';
 import { Card } from '../../components/card';
 import { EmptyState } from '../../components/empty-state';
-import { List } from '../../components/list';
-import { Loaded } from '../../components/loaded';
 import { LockedRows } from '../../components/locked-rows';
 import { MemberRow } from '../../components/member-row';
-import { loadNextPage, NextPage } from '../../components/next-page';
+import { PagedList } from '../../components/paged-list';
 import { goTo } from '../../core/navigate';
 import { useMe } from '../../core/session-state';
-import { uniqueBy } from '../../core/unique-by';
 import { useNow } from '../../core/use-now';
 import { counted, describeAgo } from '../../core/words';
 import { useVisitors } from './use-visitors';
 
 const UNLOCK_LABEL = 'See who with Premium';
-
-function visitKey({ member, visitedAt }: Visit): string {
-  return `${member.id} ${visitedAt}`;
-}
 
 function VisitorsTeaser({ weekCount }: { weekCount: number }): ReactNode {
   if (weekCount > 0) {
@@ -53,29 +45,16 @@ export function VisitorList(): ReactNode {
   const weekCount = query.data?.pages[0]?.weekCount ?? 0;
 
   return (
-    <Loaded query={query}>
-      {({ pages }) => (
-        <List
-          // A new visit pushes the others down, so one of them can turn up on two pages.
-          data={uniqueBy(
-            pages.flatMap(({ visitors }) => visitors),
-            visitKey,
-          )}
-          keyExtractor={visitKey}
-          renderItem={({ item }) => (
-            <Card tight>
-              <MemberRow
-                member={item.member}
-                caption={`Visited ${describeAgo(item.visitedAt, now)}`}
-              />
-            </Card>
-          )}
-          empty={isPremium ? <NoVisitors /> : <VisitorsTeaser weekCount={weekCount} />}
-          ListFooterComponent={<NextPage query={query} />}
-          onEndReached={() => loadNextPage(query)}
-          onRefresh={query.refetch}
-        />
+    <PagedList
+      query={query}
+      toRows={(pages) => pages.flatMap(({ visitors }) => visitors)}
+      keyExtractor={({ member, visitedAt }) => `${member.id} ${visitedAt}`}
+      renderItem={({ item: { member, visitedAt } }) => (
+        <Card tight>
+          <MemberRow member={member} caption={`Visited ${describeAgo(visitedAt, now)}`} />
+        </Card>
       )}
-    </Loaded>
+      empty={isPremium ? <NoVisitors /> : <VisitorsTeaser weekCount={weekCount} />}
+    />
   );
 }
