@@ -1,4 +1,4 @@
-import { createAvatar } from '@dicebear/core';
+import { createAvatar, type StyleOptions } from '@dicebear/core';
 import * as notionists from '@dicebear/notionists';
 import type { Gender } from '@hereabouts/contract';
 import sharp from 'sharp';
@@ -22,7 +22,10 @@ const LOOKS: Record<Gender, notionists.Options> = {
 };
 
 /** A JPEG of a drawn face, the same for the same name. The artwork is Notionists by Zoish (CC0). */
-export function drawAvatar(name: string, look: notionists.Options = {}): Promise<Buffer> {
+export function drawAvatar(
+  name: string,
+  look: StyleOptions<notionists.Options> = {},
+): Promise<Buffer> {
   const svg = createAvatar(notionists, {
     seed: name,
     size: SIDE_PIXELS,
