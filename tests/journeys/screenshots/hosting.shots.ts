@@ -25,6 +25,12 @@ test('creating an event', async ({ world, openApp }) => {
   await shoot(page, 'create-when');
 
   await tap(page, 'Next');
+  const firstSuggestion = await page.getByText(/^Use “/).innerText();
+  await page.mouse.move(100, 300);
+  await page.mouse.down();
+  await page.mouse.move(330, 560, { steps: 10 });
+  await page.mouse.up();
+  await expect(page.getByText(firstSuggestion)).toBeHidden();
   await shoot(page, 'create-where');
   await tap(page, 'Search for a place');
   await fill(page, 'City or place', 'zzyzzx');
