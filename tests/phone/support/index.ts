@@ -20,6 +20,7 @@ export function setUpPhone(serverEnvironment) {
     server = await startServerProcess(serverEnvironment);
     link = await Link.to(server.url);
     world.attach(server.url);
+    world.restartServer = server.restart;
   });
   beforeEach(async () => {
     jest.clearAllMocks();

@@ -13,6 +13,10 @@ export async function startServerProcess(environment = {}) {
 
   return {
     url,
+    async restart() {
+      child.send('restart');
+      await once(child, 'message');
+    },
     async stop() {
       child.disconnect();
       await exited;

@@ -24,18 +24,30 @@ export async function startTestServer({ settings = {}, outside = {}, port = 0 } 
   const mediaDir = await mkdtemp(join(tmpdir(), 'hereabouts-media-'));
   const clock = { aheadMs: 0 };
 
-  const server = await createDevServer(
-    {
-      DATABASE_URL: databaseUrl,
-      MEDIA_DIR: mediaDir,
-      PUBLIC_URL: 'https://hereabouts.test',
-      LOG_LEVEL: 'error',
-      ...settings,
-    },
-    { now: () => new Date(Date.now() + clock.aheadMs), ...outside },
-  );
-  addTestRoutes(server, clock);
+  async function create() {
+    const created = await createDevServer(
+      {
+        DATABASE_URL: databaseUrl,
+        MEDIA_DIR: mediaDir,
+        PUBLIC_URL: 'https://hereabouts.test',
+        LOG_LEVEL: 'error',
+        ...settings,
+      },
+      { now: () => new Date(Date.now() + clock.aheadMs), ...outside },
+    );
+    addTestRoutes(created, clock);
+    return created;
+  }
+
+  let server = await create();
   const url = await server.app.listen({ host: '127.0.0.1', port });
+
+  /** A new server takes over the address. Only the database and the photos carry over. */
+  async function restart() {
+    await server.app.close();
+    server = await create();
+    await server.app.listen({ host: '127.0.0.1', port: Number(new URL(url).port) });
+  }
 
   async function stop() {
     await server.app.close();
@@ -43,5 +55,5 @@ export async function startTestServer({ settings = {}, outside = {}, port = 0 } 
     await rm(mediaDir, { recursive: true, force: true });
   }
 
-  return { ...server, url, stop };
+  return { ...server, url, restart, stop };
 }
