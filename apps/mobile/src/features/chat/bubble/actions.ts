@@ -7,7 +7,7 @@ import { outside } from '../../../core/outside';
 import { showDone, showError, showToast } from '../../../core/toast';
 import { startReply } from '../composer/drafts';
 import { removeFromOutbox } from '../outbox/outbox';
-import { isSent, type Outgoing } from '../outbox/outgoing';
+import { type AnyMessage, isSent } from '../outbox/outgoing';
 import { receiveDeletion } from '../receiving';
 import type { JumpToOriginal } from '../room/use-jumps';
 import type { BubbleContent } from './content';
@@ -38,7 +38,7 @@ export function openLink(url: string): Promise<void> {
     .catch(() => showToast({ kind: 'problem', title: 'That link couldn’t be opened' }));
 }
 
-async function deleteMessage(message: Message | Outgoing): Promise<void> {
+async function deleteMessage(message: AnyMessage): Promise<void> {
   const isConfirmed = await confirm({
     title: 'Delete this message?',
     body: isSent(message)
@@ -55,7 +55,7 @@ async function deleteMessage(message: Message | Outgoing): Promise<void> {
 }
 
 export function actionsFor(
-  message: Message | Outgoing,
+  message: AnyMessage,
   { author, text, quote, status }: BubbleContent,
   { canReply, toOriginal, onReport }: Surroundings,
 ): Actions {

@@ -1,4 +1,3 @@
-import type { Message } from '@hereabouts/contract';
 import { Image } from 'expo-image';
 import { type ReactNode, useState } from 'react';
 import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
@@ -8,7 +7,7 @@ import { Text } from '../../../components/text';
 import { outside } from '../../../core/outside';
 import { radius, space, themedStyles, useTheme } from '../../../core/theme';
 import { useUploadProgress } from '../outbox/outbox';
-import { isSent, type Outgoing } from '../outbox/outgoing';
+import { type AnyMessage, isSent } from '../outbox/outgoing';
 import { usePhotoLoad } from '../viewer/use-photo-load';
 import type { BubbleContent } from './content';
 import { Stamp } from './stamp';
@@ -32,7 +31,7 @@ function UploadProgress({ clientId }: { clientId: string }): ReactNode {
 }
 
 interface Props {
-  message: Message | Outgoing;
+  message: AnyMessage;
   content: BubbleContent;
   /** No name or quote stands above it. */
   isFirst: boolean;

@@ -1,4 +1,4 @@
-import type { Member, Message } from '@hereabouts/contract';
+import type { Member } from '@hereabouts/contract';
 import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { Icon } from '../../../components/icon';
@@ -6,7 +6,7 @@ import { Text } from '../../../components/text';
 import { useMe } from '../../../core/session-state';
 import { radius, space, themedStyles } from '../../../core/theme';
 import { useMemberColor } from '../member-color';
-import type { Outgoing } from '../outbox/outgoing';
+import type { AnyMessage } from '../outbox/outgoing';
 import type { Actions } from './actions';
 import { BubblePhoto } from './bubble-photo';
 import { BubbleText } from './bubble-text';
@@ -30,7 +30,7 @@ function AuthorName({ author }: { author: Member }): ReactNode {
 }
 
 interface Props {
-  message: Message | Outgoing;
+  message: AnyMessage;
   content: BubbleContent;
   actions: Actions;
   /** Whose name goes on top. */

@@ -1,5 +1,5 @@
-import type { Member, Message } from '@hereabouts/contract';
-import { isSent, type Outgoing } from '../outbox/outgoing';
+import type { Member } from '@hereabouts/contract';
+import { type AnyMessage, isSent } from '../outbox/outgoing';
 import { type Quote, quoteIn } from '../quote';
 import { DELETED, describeSentClock, excerptOf, nameOf, UNAVAILABLE } from '../words';
 
@@ -14,7 +14,7 @@ export interface BubbleContent {
   clock: string;
 }
 
-export function contentOf(message: Message | Outgoing, myId: string): BubbleContent {
+export function contentOf(message: AnyMessage, myId: string): BubbleContent {
   const shared = { text: message.text, clock: describeSentClock(message.createdAt) };
   if (!isSent(message)) {
     const status = message.problem ? 'failed' : 'waiting';

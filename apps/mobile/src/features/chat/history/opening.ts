@@ -14,7 +14,13 @@ export function roomAt(page: MessagePage, lastReadSeq = Infinity): Room {
     ({ seq, senderId, deletedAt }) => seq > lastReadSeq && senderId !== myId && !deletedAt,
   );
   const firstUnreadSeq = firstUnread?.seq ?? null;
-  return { page, error: null, firstUnreadSeq, anchorSeq: firstUnreadSeq };
+  return {
+    ...UNLOADED,
+    page,
+    firstUnreadSeq,
+    anchorSeq: firstUnreadSeq,
+    isFollowing: !firstUnread,
+  };
 }
 
 export function savedRoom(id: string): Room {

@@ -1,7 +1,7 @@
 import { api, type MessagePage, type PageQuery } from '@hereabouts/contract';
 import { call } from '../../../core/http';
 import { covers, firstSeqOf, lastSeqOf, merge } from './pages';
-import { fetchUpToDate, inTurn, roomOf, updateRoom } from './rooms';
+import { fetchUpToDate, inTurn, roomOf, UNLOADED, updateRoom } from './rooms';
 import { savedPage } from './saved-pages';
 
 /** More than a screenful on either side, so that landing on a message takes one fetch. */
@@ -29,19 +29,27 @@ export function loadMore(id: string, side: Side): Promise<void> {
     const more = await fetchPage(id, side === 'older' ? { before: edge } : { after: edge });
 
     // Meanwhile messages may have arrived, or the room may have been opened anew elsewhere.
-    const held = roomOf(id)?.page;
-    if (held && covers(held, edge)) updateRoom(id, { page: merge(held, more) });
+    const { page: held, formerTopSeqs } = roomOf(id) ?? UNLOADED;
+    if (!held || !covers(held, edge)) return;
+    updateRoom(id, {
+      page: merge(held, more),
+      formerTopSeqs: [...formerTopSeqs, firstSeqOf(held)],
+    });
   });
 }
 
 export function loadAround(id: string, seq: number): Promise<void> {
   return inTurn(id, async () =>
-    updateRoom(id, { page: await fetchAround(id, seq), anchorSeq: seq }),
+    updateRoom(id, { page: await fetchAround(id, seq), anchorSeq: seq, isFollowing: false }),
   );
 }
 
 export function loadNewest(id: string): Promise<void> {
   return inTurn(id, async () =>
-    updateRoom(id, { page: savedPage(id) ?? (await fetchPage(id)), anchorSeq: null }),
+    updateRoom(id, {
+      page: savedPage(id) ?? (await fetchPage(id)),
+      anchorSeq: null,
+      isFollowing: true,
+    }),
   );
 }

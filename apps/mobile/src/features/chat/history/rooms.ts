@@ -11,7 +11,9 @@ export interface Room {
   anchorSeq: number | null;
   firstUnreadSeq: number | null;
   /** The member is at the newest message, where the list follows whatever arrives. */
-  isFollowing?: boolean;
+  isFollowing: boolean;
+  /** The messages that were on top when older ones were loaded. */
+  formerTopSeqs: number[];
 }
 
 export const UNLOADED: Room = {
@@ -19,6 +21,8 @@ export const UNLOADED: Room = {
   error: null,
   anchorSeq: null,
   firstUnreadSeq: null,
+  isFollowing: true,
+  formerTopSeqs: [],
 };
 
 export const useRooms = createMemberStore<Record<string, Room>>({});

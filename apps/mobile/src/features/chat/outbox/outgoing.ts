@@ -21,6 +21,8 @@ export interface Outgoing {
   problem: { message: string; canRetry: boolean } | null;
 }
 
-export function isSent(message: Message | Outgoing): message is Message {
+export type AnyMessage = Message | Outgoing;
+
+export function isSent(message: AnyMessage): message is Message {
   return 'seq' in message;
 }

@@ -19,8 +19,7 @@ import { useReadMarkers } from './use-read-markers';
 import { useReading } from './use-reading';
 import { useTravel } from './use-travel';
 
-/** Within this share of a screen from the end, the list follows new messages. */
-const FOLLOW_WITHIN = 0.15;
+const FROM_THE_BOTTOM = { startRenderingFromBottom: true };
 const SPACE_ABOVE_ANCHOR = { viewOffset: -120 };
 const COUNTS_AS_SEEN = { minimumViewTime: 100 };
 
@@ -29,7 +28,7 @@ function ChatScrollView(props: ScrollViewProps): ReactNode {
   return <KeyboardChatScrollView offset={useSafeAreaInsets().bottom} {...props} />;
 }
 
-interface Props extends Pick<Room, 'anchorSeq' | 'firstUnreadSeq'> {
+interface Props extends Omit<Room, 'error'> {
   conversation: Conversation;
   page: MessagePage;
   outgoing: Outgoing[];
@@ -37,21 +36,23 @@ interface Props extends Pick<Room, 'anchorSeq' | 'firstUnreadSeq'> {
 }
 
 export function MessageList(props: Props): ReactNode {
-  const { conversation, page, outgoing, anchorSeq, firstUnreadSeq, onReport } = props;
+  const { conversation, page, outgoing, onReport } = props;
+  const { anchorSeq, firstUnreadSeq, formerTopSeqs, isFollowing } = props;
   const { id, type, readOnlyReason, unreadCount } = conversation;
   const myId = useMe().id;
   const readMarkers = useReadMarkers(id);
   const rows = useMemo(
-    () => buildRows({ page, outgoing, myId, firstUnreadSeq, readMarkers }),
-    [page, outgoing, myId, firstUnreadSeq, readMarkers],
+    () => buildRows({ page, outgoing, myId, firstUnreadSeq, formerTopSeqs, readMarkers }),
+    [page, outgoing, myId, firstUnreadSeq, formerTopSeqs, readMarkers],
   );
 
   const list = useRef<FlashListRef<Row>>(null);
   const older = useHistoryEdge(id, 'older', page.hasOlder);
   const newer = useHistoryEdge(id, 'newer', page.hasNewer);
-  const { reachedSeq, isAtLastRow, onViewableItemsChanged } = useReading(id, rows);
+  const { hasSettled, reachedSeq, onViewableItemsChanged } = useReading(id, rows);
   const { destination, isFetching, toOriginal, toNewest, down } = useJumps(id, reachedSeq);
-  const { isUnderWay, highlightedSeq } = useTravel(list, rows, destination);
+  const { isUnderWay, highlightedSeq, stop } = useTravel(list, rows, destination);
+  const following = useFollowing(id, list, isUnderWay);
   useOnQueued(id, () => {
     updateRoom(id, { firstUnreadSeq: null });
     toNewest();
@@ -83,10 +84,9 @@ export function MessageList(props: Props): ReactNode {
         getItemType={({ kind }) => kind}
         initialScrollIndex={anchorSeq === null ? undefined : indexOfSeq(rows, anchorSeq)}
         initialScrollIndexParams={anchorSeq === null ? undefined : SPACE_ABOVE_ANCHOR}
-        maintainVisibleContentPosition={{
-          startRenderingFromBottom: true,
-          autoscrollToBottomThreshold: page.hasNewer ? undefined : FOLLOW_WITHIN,
-        }}
+        maintainVisibleContentPosition={FROM_THE_BOTTOM}
+        {...following}
+        onScrollBeginDrag={stop}
         // Rows that are added during a jump would make it land elsewhere.
         onStartReached={isUnderWay ? undefined : older.load}
         onStartReachedThreshold={0.75}
@@ -99,7 +99,7 @@ export function MessageList(props: Props): ReactNode {
         ListHeaderComponent={<HistoryEdge edge={older} />}
         ListFooterComponent={page.hasNewer ? <HistoryEdge edge={newer} /> : null}
       />
-      {(!isAtLastRow || page.hasNewer || isFetching) && (
+      {((!isFollowing && hasSettled) || isFetching) && (
         <DownButton newCount={unreadCount} isBusy={isFetching} onPress={down} />
       )}
     </>

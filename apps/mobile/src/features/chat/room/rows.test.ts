@@ -12,6 +12,7 @@ function rowsOf(messages, { hasOlder = false, hasNewer = false, ...contents } = 
     myId: 'me',
     outgoing: [],
     firstUnreadSeq: null,
+    formerTopSeqs: [],
     readMarkers: [],
     ...contents,
   });

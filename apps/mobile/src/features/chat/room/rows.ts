@@ -1,6 +1,6 @@
-import type { Message, MessagePage, ReadMarker } from '@hereabouts/contract';
-import { differenceInMinutes, isSameDay, startOfDay } from 'date-fns';
-import { isSent, type Outgoing } from '../outbox/outgoing';
+import type { MessagePage, ReadMarker } from '@hereabouts/contract';
+import { differenceInMinutes, startOfDay } from 'date-fns';
+import { type AnyMessage, isSent, type Outgoing } from '../outbox/outgoing';
 
 const GROUP_WITHIN_MINUTES = 5;
 
@@ -8,7 +8,7 @@ export interface BubbleRow {
   kind: 'bubble';
   /** The same before and after the ack, so a bubble only loses its clock. */
   key: string;
-  message: Message | Outgoing;
+  message: AnyMessage;
   startsGroup: boolean;
   endsGroup: boolean;
   /** 0 where nothing is to be shown. */
@@ -23,6 +23,7 @@ interface Contents {
   outgoing: Outgoing[];
   myId: string;
   firstUnreadSeq: number | null;
+  formerTopSeqs: number[];
   readMarkers: ReadMarker[];
 }
 
@@ -36,58 +37,71 @@ export function indexOfSeq(rows: Row[], seq: number): number {
   return index === -1 ? rows.length - 1 : index;
 }
 
-export function buildRows({ page, outgoing, myId, firstUnreadSeq, readMarkers }: Contents): Row[] {
-  const senderOf = (message: Message | Outgoing): string =>
-    isSent(message) ? message.senderId : myId;
-  const keyOf = (message: Message | Outgoing): string => `${senderOf(message)}/${message.clientId}`;
-  const isFirstUnread = (message: Message | Outgoing): boolean =>
-    isSent(message) && message.seq === firstUnreadSeq;
+function senderOf(message: AnyMessage, myId: string): string {
+  return isSent(message) ? message.senderId : myId;
+}
 
-  function areGrouped(earlier?: Message | Outgoing, later?: Message | Outgoing): boolean {
-    if (!earlier || !later || isFirstUnread(later)) return false;
-    return (
-      senderOf(earlier) === senderOf(later) &&
-      isSameDay(earlier.createdAt, later.createdAt) &&
-      differenceInMinutes(later.createdAt, earlier.createdAt) < GROUP_WITHIN_MINUTES
-    );
-  }
+function keyOf(message: AnyMessage, myId: string): string {
+  return `${senderOf(message, myId)}/${message.clientId}`;
+}
 
-  function countReaders(message?: Message | Outgoing): number {
-    if (!message || !isSent(message) || message.senderId !== myId || message.deletedAt) return 0;
-    return readMarkers.filter(({ seq }) => seq >= message.seq).length;
-  }
+function dayOf(message: AnyMessage | undefined): number {
+  return message ? startOfDay(message.createdAt).getTime() : 0;
+}
 
+function areGrouped(
+  earlier: AnyMessage | undefined,
+  later: AnyMessage | undefined,
+  { myId, firstUnreadSeq, formerTopSeqs }: Contents,
+): boolean {
+  if (!earlier || !later) return false;
+  // A bubble that was on top keeps its name, since losing that line would move all below it.
+  if (isSent(later) && [firstUnreadSeq, ...formerTopSeqs].includes(later.seq)) return false;
+  return (
+    senderOf(earlier, myId) === senderOf(later, myId) &&
+    dayOf(earlier) === dayOf(later) &&
+    differenceInMinutes(later.createdAt, earlier.createdAt) < GROUP_WITHIN_MINUTES
+  );
+}
+
+function countReaders(message: AnyMessage | undefined, { myId, readMarkers }: Contents): number {
+  if (!message || !isSent(message) || message.senderId !== myId || message.deletedAt) return 0;
+  return readMarkers.filter(({ seq }) => seq >= message.seq).length;
+}
+
+function messagesOf({ page, outgoing, myId }: Contents): AnyMessage[] {
+  if (page.hasNewer) return page.messages;
   // After a lost ack, a message is in the history and in the outbox at once.
-  const sentKeys = new Set(page.messages.map(keyOf));
-  const unsent = page.hasNewer ? [] : outgoing.filter((message) => !sentKeys.has(keyOf(message)));
-  const messages = [...page.messages, ...unsent];
+  const sentKeys = new Set(page.messages.map((message) => keyOf(message, myId)));
+  return [...page.messages, ...outgoing.filter((message) => !sentKeys.has(keyOf(message, myId)))];
+}
 
+export function buildRows(contents: Contents): Row[] {
+  const { page, myId, firstUnreadSeq } = contents;
+  const messages = messagesOf(contents);
   const rows: Row[] = [];
   // Whether the first message opens its day shows only once the older ones are here.
   let latestDay = page.hasOlder ? dayOf(messages[0]) : 0;
 
-  messages.forEach((message, index) => {
+  for (const [index, message] of messages.entries()) {
     if (dayOf(message) > latestDay) {
       latestDay = dayOf(message);
       rows.push({ kind: 'day', key: String(latestDay), time: message.createdAt });
     }
-    if (isFirstUnread(message)) rows.push({ kind: 'unread', key: 'unread' });
+    if (isSent(message) && message.seq === firstUnreadSeq)
+      rows.push({ kind: 'unread', key: 'unread' });
 
     const next = messages[index + 1];
-    const readers = countReaders(message);
+    const readers = countReaders(message, contents);
     rows.push({
       kind: 'bubble',
-      key: keyOf(message),
+      key: keyOf(message, myId),
       message,
-      startsGroup: !areGrouped(messages[index - 1], message),
-      endsGroup: !areGrouped(message, next),
+      startsGroup: !areGrouped(messages[index - 1], message, contents),
+      endsGroup: !areGrouped(message, next, contents),
       // A run of messages with one count says it once, under the last.
-      seenBy: readers === countReaders(next) ? 0 : readers,
+      seenBy: readers === countReaders(next, contents) ? 0 : readers,
     });
-  });
+  }
   return rows;
-}
-
-function dayOf(message: Message | Outgoing | undefined): number {
-  return message ? startOfDay(message.createdAt).getTime() : 0;
 }

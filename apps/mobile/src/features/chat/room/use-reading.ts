@@ -2,22 +2,18 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ViewToken } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import { useIsForeground } from '../../../core/online';
-import { useSettled } from '../../../core/use-settled';
-import { updateRoom } from '../history/rooms';
 import { markRead } from '../list/read-marks';
 import { type Row, seqOf } from './rows';
 
-/** Long enough for the list to follow a new message, so that the down button does not flicker. */
-const FOLLOW_MS = 400;
-
 interface Reading {
+  /** The list has found the place at which it opens. */
+  hasSettled: boolean;
   /** The newest message that is on screen or above it. */
   reachedSeq: number;
-  isAtLastRow: boolean;
   onViewableItemsChanged: (change: { viewableItems: ViewToken<Row>[] }) => void;
 }
 
-/** Follows what is on screen, and marks it as read while the member can see it. */
+/** Watches what is on screen, and marks it as read while the member can see it. */
 export function useReading(conversationId: string, rows: Row[]): Reading {
   const isFocused = useIsFocused();
   const isWatched = useIsForeground() && isFocused;
@@ -33,18 +29,9 @@ export function useReading(conversationId: string, rows: Row[]): Reading {
     markRead(conversationId, reachedSeq);
   }, [conversationId, isWatched, reachedSeq]);
 
-  const isAtLastRow = useSettled(
-    lowestKey === undefined || reached.length === rows.length,
-    FOLLOW_MS,
-  );
-  useEffect(
-    () => updateRoom(conversationId, { isFollowing: isAtLastRow }),
-    [conversationId, isAtLastRow],
-  );
-
   return {
+    hasSettled: lowestKey !== undefined,
     reachedSeq,
-    isAtLastRow,
     onViewableItemsChanged({ viewableItems }) {
       // During a fling no row stays on screen for long enough to count.
       const lowest = viewableItems.at(-1);

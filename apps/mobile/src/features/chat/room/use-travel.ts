@@ -11,6 +11,8 @@ const HIGHLIGHT_MS = 1200;
 interface Travel {
   isUnderWay: boolean;
   highlightedSeq: number | null;
+  /** For when the member takes over. */
+  stop: () => void;
 }
 
 /** Scrolls the list to each new destination. A message is centred, and highlighted for a moment. */
@@ -19,7 +21,7 @@ export function useTravel(
   rows: Row[],
   destination: Destination | null,
 ): Travel {
-  const animated = !useReducedMotion();
+  const glides = !useReducedMotion();
   const [reached, setReached] = useState<Destination | null>(null);
   const faded = useSettled(reached, HIGHLIGHT_MS);
   const seq = destination?.seq ?? null;
@@ -29,24 +31,27 @@ export function useTravel(
     if (destination === reached) return;
     let isCurrent = true;
 
-    async function scroll(): Promise<void> {
-      if (!isCurrent) return;
-      if (index === null) return list.current?.scrollToEnd({ animated });
+    async function scroll(animated: boolean): Promise<void> {
+      if (index === null) return list.current?.scrollToEnd({ animated: glides });
       const viewOffset = KeyboardController.isVisible() ? KeyboardController.state().height / 2 : 0;
       await list.current?.scrollToIndex({ index, animated, viewPosition: 0.5, viewOffset });
     }
 
-    // A list that has just been given a new page is still finding its own place the first time.
-    void scroll()
-      .then(scroll)
-      .then(() => isCurrent && setReached(destination));
+    // A new list undoes the first glide as it finds its own place, and a glide can fall short.
+    async function travel(): Promise<void> {
+      for (const animated of [glides, glides, false]) if (isCurrent) await scroll(animated);
+      if (isCurrent) setReached(destination);
+    }
+
+    void travel();
     return () => {
       isCurrent = false;
     };
-  }, [list, destination, reached, index, animated]);
+  }, [list, destination, reached, index, glides]);
 
   return {
     isUnderWay: destination !== reached,
     highlightedSeq: destination === faded ? null : seq,
+    stop: () => setReached(destination),
   };
 }
