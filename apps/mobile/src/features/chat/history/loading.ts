@@ -56,9 +56,15 @@ async function refreshSavedPage(id: string): Promise<void> {
 
 /** Shows what is saved at once, and then what the server has. */
 export function openRoom(id: string): Promise<void> {
-  useRooms.setState({ [id]: savedRoom(id) });
+  const saved = savedRoom(id);
+  useRooms.setState({ [id]: saved });
   if (isFirstUnreadSaved(id)) return catchUpOn(id);
-  return loadOrNoteError(id, async () => updateRoom(id, await fetchRoom(id)));
+
+  return loadOrNoteError(id, async () => {
+    const fetched = await fetchRoom(id);
+    const hasScrolledMeanwhile = saved.isFollowing && roomOf(id)?.isFollowing === false;
+    return hasScrolledMeanwhile ? refreshRoom(id) : updateRoom(id, fetched);
+  });
 }
 
 export function catchUpOn(id: string): Promise<void> {

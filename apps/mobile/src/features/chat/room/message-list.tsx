@@ -14,6 +14,7 @@ import { DayPill, UnreadDivider } from './dividers';
 import { DownButton } from './down-button';
 import { HistoryEdge, useHistoryEdge } from './history-edge';
 import { buildRows, indexOfSeq, type Row, seqOf } from './rows';
+import { useFollowing } from './use-following';
 import { useJumps } from './use-jumps';
 import { useReadMarkers } from './use-read-markers';
 import { useReading } from './use-reading';
