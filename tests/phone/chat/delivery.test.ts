@@ -1,4 +1,5 @@
 import { signOut } from '@hereabouts/mobile/src/core/session';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanupAsync, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { Socket } from 'socket.io-client';
@@ -94,6 +95,28 @@ test('a reply written offline keeps its quote through a restart, and goes with n
 
   await waitUntilMayaSees(['Who has cards?', 'I do']);
   expect((await historyOf(maya, chat)).at(-1).replyToId).toBe(question.id);
+});
+
+test('an outbox that was stored as version 1 is still sent', async () => {
+  const stored = {
+    clientId: 'stored-earlier',
+    conversationId: chat,
+    text: 'From before the update',
+    photo: null,
+    photoUrl: null,
+    quote: null,
+    createdAt: world.timeIn(0),
+    problem: null,
+  };
+  await cleanupAsync();
+  await AsyncStorage.setItem(
+    'outbox',
+    JSON.stringify({ version: 1, state: { messages: [stored] } }),
+  );
+
+  await phone.launch();
+
+  await waitUntilMayaSees(['From before the update']);
 });
 
 test('a message queued before signing out is neither sent nor shown to the next member', async () => {

@@ -2,6 +2,7 @@ import type { MessagePage } from '@hereabouts/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { hasCode } from '../../../core/failure';
+import { useIsOnline } from '../../../core/online';
 import { showError, showToast } from '../../../core/toast';
 import { covers } from '../history/pages';
 import { loadAround, loadNewest } from '../history/paging';
@@ -23,8 +24,12 @@ interface Jumps {
   down: () => void;
 }
 
-function isHeld(page: MessagePage | undefined, seq: number | null): boolean {
-  return page !== undefined && covers(page, seq ?? Infinity);
+/** A message can be centred only with this many on either side. Offline, it is enough to reach it. */
+const NEIGHBOURS = 10;
+
+function isHeld(page: MessagePage | undefined, seq: number, isOnline: boolean): boolean {
+  const margin = isOnline ? NEIGHBOURS : 0;
+  return page !== undefined && covers(page, seq - margin) && covers(page, seq + margin);
 }
 
 function explain(error: Error, { seq }: Destination): void {
@@ -33,6 +38,7 @@ function explain(error: Error, { seq }: Destination): void {
 }
 
 export function useJumps(conversationId: string, reachedSeq: number): Jumps {
+  const isOnline = useIsOnline();
   const [destination, setDestination] = useState<Destination | null>(null);
   /** The replies that were left by way of their quotes, the latest last. */
   const trail = useRef<number[]>([]);
@@ -49,10 +55,10 @@ export function useJumps(conversationId: string, reachedSeq: number): Jumps {
         trail.current = trailAfter;
         setDestination({ seq });
       }
-      if (isHeld(roomOf(conversationId)?.page, seq)) setOff();
+      if (isHeld(roomOf(conversationId)?.page, seq ?? Infinity, isOnline)) setOff();
       else fetchThen({ seq }, { onSuccess: setOff });
     },
-    [conversationId, fetchThen],
+    [conversationId, isOnline, fetchThen],
   );
 
   // A reply that the member has scrolled back to by hand is no longer a place to return to.
