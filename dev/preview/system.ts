@@ -8,7 +8,7 @@ export const browserSystem: System = {
   setAppearance(choice) {
     document.body.style.colorScheme = choice === 'system' ? 'light dark' : choice;
   },
-  /** `?link=/plans` stands for the link that started the app. */
+  /** `?link=/my/plans` stands for the link that started the app. */
   onLink(listener) {
     const path = new URLSearchParams(location.search).get('link');
     if (path) listener(path);

@@ -56,7 +56,7 @@ export function finishOf(start: Date, end: Date | null): Date {
 export const visibilitySchema = z.enum(['public', 'private']);
 export type Visibility = z.infer<typeof visibilitySchema>;
 
-export const participationSchema = z.enum(['requested', 'joined', 'left', 'removed', 'declined']);
+const participationSchema = z.enum(['requested', 'joined', 'left', 'removed', 'declined']);
 export type Participation = z.infer<typeof participationSchema>;
 
 /** An event as one viewer sees it. */

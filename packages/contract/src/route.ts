@@ -46,7 +46,7 @@ export type ErrorKinds = Record<string, { status: number; message: string }>;
 type RequestPart<R> = Extract<keyof R, 'params' | 'query' | 'body'>;
 
 /** What a caller sends. */
-export type RequestOf<R extends Route> = { [Part in RequestPart<R>]: z.input<R[Part]> };
+type RequestOf<R extends Route> = { [Part in RequestPart<R>]: z.input<R[Part]> };
 
 /** What the server gets, after validation. */
 export type ParsedRequestOf<R extends Route> = { [Part in RequestPart<R>]: z.output<R[Part]> };
