@@ -40,7 +40,7 @@ export const privacyPage = renderPage({
     <section>
       <h2>Deleting your account</h2>
       <p>Your profile, photos, location, friends and sign-ins go, and the events you were going to
-        host are cancelled. Your messages stay in their chats under “Deleted user”. A copy of
+        host are cancelled. Your messages and past events stay, under “Deleted user”. A copy of
         anything reported stays until the report is resolved.</p>
       <p>To ask about your data, see <a href="${pagePaths.support}">Support</a>.</p>
     </section>`,
