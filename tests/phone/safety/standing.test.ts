@@ -1,6 +1,6 @@
 import { api, appPaths } from '@hereabouts/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   liftSuspension,
   report,
@@ -72,6 +72,18 @@ describe('verification', () => {
     await tap('Settings');
 
     expect(phone.outside.system.openSettings).toHaveBeenCalled();
+  });
+
+  test('a camera that fails can be tried again', async () => {
+    await openVerification();
+    await tap('Open camera');
+    await screen.findByRole('button', { name: 'Take selfie', disabled: false });
+    fireEvent(screen.root.findByType(phone.outside.selfieCamera.Viewfinder), 'fail');
+
+    await tap('Retry');
+    await tap('Take selfie');
+
+    expect(await screen.findByLabelText('Your selfie')).toBeOnTheScreen();
   });
 
   test('a rejection shows at once, with another try', async () => {
