@@ -1,6 +1,6 @@
 import type { Point } from '@hereabouts/contract';
 import type { FastifyBaseLogger } from 'fastify';
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { CamelCasePlugin, Kysely, type KyselyConfig, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { connectionsOf } from './connections';
 import type { Tables } from './tables';
@@ -25,6 +25,13 @@ types.setTypeParser(pg.types.builtins.INT8, Number);
 // A birth date is a calendar date. As a Date it would shift with the server's time zone.
 types.setTypeParser(pg.types.builtins.DATE, String);
 
+export function kyselyConfigFor(pool: pg.Pool): KyselyConfig {
+  return {
+    dialect: new PostgresDialect({ pool: connectionsOf(pool) }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  };
+}
+
 export function openDatabase(
   url: string,
   log: Pick<FastifyBaseLogger, 'warn'>,
@@ -48,9 +55,5 @@ export function openDatabase(
   pool.on('error', logLoss);
   pool.on('connect', (client) => client.on('error', logLoss));
 
-  const db = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: connectionsOf(pool) }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
-  return { db, pool };
+  return { db: new Kysely(kyselyConfigFor(pool)), pool };
 }

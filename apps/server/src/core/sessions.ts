@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import type { Access, Me, Point } from '@hereabouts/contract';
+import { compileOnce } from './compile-once';
 import type { Context } from './context';
 import { Refusal } from './refusal';
 
@@ -33,15 +34,18 @@ export function isPremiumAt(premiumUntil: Date | null, now: Date): boolean {
   return premiumUntil !== null && premiumUntil > now;
 }
 
-async function findSession(ctx: Context, token: string): Promise<Session | null> {
-  const row = await ctx.db
+const selectSession = compileOnce((db, tokenHash: string) =>
+  db
     .selectFrom('sessions')
     .leftJoin('users', 'users.authId', 'sessions.accountId')
     .leftJoin('presence', 'presence.userId', 'users.id')
     .select(['sessions.id', 'sessions.accountId', 'presence.position'])
     .select(['users.id as userId', 'users.role', 'users.premiumUntil', 'users.suspended'])
-    .where('sessions.tokenHash', '=', hashToken(token))
-    .executeTakeFirst();
+    .where('sessions.tokenHash', '=', tokenHash),
+);
+
+async function findSession(ctx: Context, token: string): Promise<Session | null> {
+  const [row] = await selectSession(ctx.db, hashToken(token));
   if (!row) return null;
 
   const { id, accountId, userId, role, position } = row;

@@ -88,6 +88,9 @@ export function acceptSockets(ctx: Context, events: SocketEvent[]): () => Promis
   });
 
   ctx.io.on('connection', (socket) => {
+    // As Socket.IO's tuning guide advises: nothing needs the HTTP request from here on.
+    Object.assign(socket.conn, { request: null });
+
     // One event at a time, so that a connection's messages are stored in the order it sent them.
     let lastTurn = Promise.resolve();
     let waitingCount = 0;
