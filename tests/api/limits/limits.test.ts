@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { api, CHAT_LIMITS, clientEvents } from '@hereabouts/contract';
+import { sql } from 'kysely';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { setUpWorld } from '../world';
 
@@ -41,6 +42,18 @@ describe('sizes', () => {
     socket.io.emit('message:send', { text: OVER_64_KB });
 
     await expect.poll(() => socket.io.connected).toBe(false);
+  });
+
+  test('a socket with 500 events waiting has the next one refused at once', async () => {
+    const socket = await member.connect();
+    const obstacle = await world.server.ctx.db.startTransaction().execute();
+    await sql`lock table sessions`.execute(obstacle);
+    for (let sent = 0; sent < 500; sent++) socket.io.emit('event:watch', { eventIds: [] });
+
+    const { error } = await socket.io.emitWithAck('event:watch', { eventIds: [] });
+
+    await obstacle.commit().execute();
+    expect(error.code).toBe('rate_limited');
   });
 
   test('the longest message, all in emoji, fits in a socket payload', async () => {
