@@ -18,7 +18,8 @@ const CREDITS = [
   {
     icon: 'map',
     title: 'OpenStreetMap',
-    caption: 'Parks, stations and venues © OpenStreetMap contributors, under the ODbL',
+    caption:
+      'Parks, stations, venues and the streets on the Welcome screen © OpenStreetMap contributors, under the ODbL',
     url: 'https://www.openstreetmap.org/copyright',
   },
   {
