@@ -1,6 +1,7 @@
 // Draws the verification poses, and the face that the stand-in camera sees.
 // Run it from the root: node --import tsx dev/scripts/draw-poses.ts
 import { writeFile } from 'node:fs/promises';
+import type { StyleOptions } from '@dicebear/core';
 import type { Options } from '@dicebear/notionists';
 import sharp from 'sharp';
 import { drawAvatar } from '../seed/avatars';
@@ -17,7 +18,7 @@ function posed(gesture: Options['gesture'], lips: Options['lips']): Options {
 
 for (const [hand, gesture] of Object.entries(HANDS)) {
   for (const [mouth, lips] of Object.entries(MOUTHS)) {
-    const look: Options = {
+    const look: StyleOptions<Options> = {
       ...posed([gesture], [lips]),
       backgroundColor: [VIOLET],
       hair: ['variant20'],

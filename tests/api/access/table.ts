@@ -84,7 +84,7 @@ export const ROUTES = {
   getPhoto: [{ ...ACCOUNTS, newcomer: 'not_found', stranger: 'not_found' }, theCover],
   searchCities: [ACCOUNTS, query({ q: 'Chicago' })],
   searchPlaces: [ACCOUNTS, query({ q: 'Hush' })],
-  describeSpot: [ACCOUNTS, query({ near: '41.88,-87.63' })],
+  describeSpot: [ACCOUNTS, body(CHICAGO.centre)],
 
   getMapEvents: [MEMBERS, query({ bbox: BBOX })],
   getPlans: [MEMBERS],
