@@ -1,5 +1,5 @@
 import { errorKinds } from '@hereabouts/contract';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { setUpWorld } from '../world';
 import { expectSeated, outcomeOf } from './ledger';

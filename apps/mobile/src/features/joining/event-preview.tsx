@@ -52,13 +52,12 @@ function Heading({ event }: { event: EventView }): ReactNode {
 /** The member's standing shows in this line, so joining moves nothing under their thumb. */
 function Crowd({ event }: { event: EventView }): ReactNode {
   const { participants, friendsGoing } = event;
+  const faces = event.detailsHidden ? [event.host] : participants.slice(0, FACES_SHOWN);
   const standing = standingOf(event);
 
   return (
     <View style={styles.crowd}>
-      {participants.length > 0 && (
-        <AvatarStack members={participants.slice(0, FACES_SHOWN)} size={28} />
-      )}
+      <AvatarStack members={faces} size={28} />
       <View style={rowStyles.words}>
         {standing && <StandingLabel standing={standing} variant="label" />}
         {!standing && isNearlyFull(event) && (

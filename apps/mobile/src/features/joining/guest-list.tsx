@@ -5,6 +5,7 @@ import { TextButton } from '../../components/button';
 import { Card } from '../../components/card';
 import { EmptyState } from '../../components/empty-state';
 import { MemberRow } from '../../components/member-row';
+import { PagedList } from '../../components/paged-list';
 import { confirm } from '../../components/prompts';
 import { useEventUpdates } from '../../core/events';
 import { call } from '../../core/http';
@@ -16,7 +17,6 @@ import { showDone } from '../../core/toast';
 import { dotted } from '../../core/words';
 import { CapacityCard } from './capacity-card';
 import { changeEvent } from './change-event';
-import { PagedList } from './paged-list';
 
 function RemoveButton({ eventId, member }: { eventId: string; member: Member }): ReactNode {
   const isOnline = useIsOnline();

@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { SectionTitle } from '../../components/card';
 import { EmptyState } from '../../components/empty-state';
 import { EventRow } from '../../components/event-row';
+import { PagedList } from '../../components/paged-list';
 import { describeStartClock } from '../../core/event-times';
 import { openEvent } from '../../core/events';
 import { goToTab } from '../../core/navigate';
 import { usePlans } from '../../core/plans';
 import { useNow } from '../../core/use-now';
 import { dotted } from '../../core/words';
-import { PagedList } from './paged-list';
 import { planStateOf, toPlanRows } from './plan-rows';
 import { describeWhere } from './words';
 

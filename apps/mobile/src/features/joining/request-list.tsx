@@ -1,12 +1,12 @@
 import { api, type EventView } from '@hereabouts/contract';
 import { type ReactNode, useState } from 'react';
 import { EmptyState } from '../../components/empty-state';
+import { PagedList } from '../../components/paged-list';
 import { useEventUpdates } from '../../core/events';
 import { usePages } from '../../core/pages';
 import { queryFor, refresh } from '../../core/queries';
 import { useNow } from '../../core/use-now';
 import { CapacityCard } from './capacity-card';
-import { PagedList } from './paged-list';
 import { RequestCard } from './request-card';
 import { type RequestRow, toRequestRows } from './request-rows';
 
