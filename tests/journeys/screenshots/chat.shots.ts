@@ -112,6 +112,7 @@ test('a lost chat', async ({ world, openApp }) => {
 
 test('the list', async ({ world, openApp }) => {
   const [sam, maya, leo] = await membersCalled(world, 'Sam', 'Maya', 'Leo');
+  const withLeo = await chatBetween(sam, leo);
   const page = await openApp(sam);
   await tap(page, 'Chats', 'tab');
   await expect(page.getByText('No chats yet')).toBeVisible();
@@ -124,7 +125,7 @@ test('the list', async ({ world, openApp }) => {
     category: 'active_outdoor',
   });
   await sam.send(ride.conversationId, { photoUrl: await sam.upload('chat') });
-  await leo.send(await chatBetween(sam, leo), 'Are you going tonight?');
+  await leo.send(withLeo, 'Are you going tonight?');
   const tacos = await eventWith(maya, sam);
   await readUpTo(sam, (await sendNumbered(maya, tacos.conversationId, 1, 50))[19]);
   await expect(page.getByText('Maya: Message 50')).toBeVisible();

@@ -106,3 +106,13 @@ test('a removal while the phone was off takes the chat out of its storage', asyn
   await openTab('Chats');
   expect(await screen.findByText('No chats yet')).toBeOnTheScreen();
 });
+
+test('offline, a message to a chat that was never opened shows with its clock', async () => {
+  await screen.findByText('No messages yet');
+  phone.setAirplaneMode(true);
+  await tap(/No messages yet/);
+
+  await room.write('On my way');
+
+  expect(await screen.findByLabelText('You. On my way. Waiting to send')).toBeOnTheScreen();
+});

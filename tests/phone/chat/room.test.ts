@@ -121,6 +121,17 @@ test('a block takes the other’s words out of the open room, its quotes and the
   expect(room.bubbleTexts()).toEqual(['Not here, please']);
 });
 
+test('an open room that was lost by leaving comes back with the seat', async () => {
+  await maya.send(chat, 'Table is booked');
+  await openAs(leo);
+  await leo.leave(event);
+  await screen.findByText('This chat isn’t available');
+
+  await leo.join(event);
+
+  expect(await screen.findByText('Table is booked')).toBeOnTheScreen();
+});
+
 test('unfriending closes the open direct chat', async () => {
   chat = await chatBetween(maya, leo);
   await openAs(leo);

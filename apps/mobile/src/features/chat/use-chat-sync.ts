@@ -6,7 +6,8 @@ import { useCatchUp, useServerEvent } from '../../core/live';
 import { refresh } from '../../core/queries';
 import { useMe } from '../../core/session-state';
 import { recoverPickedPhoto } from './composer/attach-photo';
-import { catchUpOnAllChats, forgetChat } from './history/loading';
+import { catchUpOn, catchUpOnAllChats, forgetChat } from './history/loading';
+import { roomOf } from './history/rooms';
 import { conversationsQuery, listAsRead } from './list/conversations';
 import { sendReadMarks } from './list/read-marks';
 import { keepSending } from './outbox/sending';
@@ -17,8 +18,11 @@ function refreshConversations(): void {
   void refresh(api.getConversations, api.getConversation);
 }
 
-/** The saved list counts as the first, so this also finds what was lost while the app was closed. */
-function useForgetUnlistedChats(): void {
+/**
+ * Forgets a chat that leaves the list, and revives its open room if it comes back. The saved list
+ * counts as the first, so this also finds what was lost while the app was closed.
+ */
+function useMembershipChanges(): void {
   const { data: ids } = useQuery({
     ...conversationsQuery,
     select: ({ conversations }) => conversations.map(({ id }) => id),
@@ -27,8 +31,10 @@ function useForgetUnlistedChats(): void {
 
   useEffect(() => {
     if (!ids) return;
-    listedBefore.current.filter((id) => !ids.includes(id)).forEach(forgetChat);
+    const before = listedBefore.current;
     listedBefore.current = ids;
+    before.filter((id) => !ids.includes(id)).forEach(forgetChat);
+    ids.filter((id) => !before.includes(id) && roomOf(id)?.error).forEach(catchUpOn);
   }, [ids]);
 }
 
@@ -39,7 +45,7 @@ export function useChatSync(): void {
   useEffect(() => keepSending(), []);
   useEffect(() => keepPhotosTidy(), []);
   useEffect(() => void recoverPickedPhoto(), []);
-  useForgetUnlistedChats();
+  useMembershipChanges();
 
   useServerEvent('message:new', receiveMessage);
   useServerEvent('message:deleted', receiveDeletion);

@@ -43,7 +43,7 @@ async function deleteMessage(message: AnyMessage): Promise<void> {
     title: 'Delete this message?',
     body: isSent(message)
       ? 'It goes for everyone, and so do its quotes in replies.'
-      : 'It hasn’t been sent, and it won’t be.',
+      : 'Hereabouts won’t try to send it again.',
     confirmLabel: 'Delete message',
   });
   if (!isConfirmed) return;

@@ -1,5 +1,5 @@
-import { api, CHAT_LIMITS, type MessagePage } from '@hereabouts/contract';
-import { hasCode } from '../../../core/failure';
+import { api, CHAT_LIMITS, errorKinds, type MessagePage } from '@hereabouts/contract';
+import { hasCode, refusal } from '../../../core/failure';
 import { forgetShownPhotos } from '../../../core/photo-cache';
 import { refresh } from '../../../core/queries';
 import { clearDraft } from '../composer/drafts';
@@ -14,7 +14,8 @@ const MISSED_THAT_FIT = 5;
 
 /** Takes a chat that the member may no longer read off the phone. */
 export function forgetChat(id: string): void {
-  updateRoom(id, { page: undefined });
+  const code = 'chat_not_available';
+  updateRoom(id, { page: undefined, error: refusal({ code, message: errorKinds[code].message }) });
   dropSavedPage(id);
   clearDraft(id);
   void forgetShownPhotos();

@@ -38,6 +38,11 @@ export function listAsRead(conversationId: string, seq: number): void {
   );
 }
 
+/** The count of a chat that is left half read was only an estimate. */
+export function recountUnread(conversationId: string): void {
+  if (listedConversation(conversationId)?.unreadCount) void refresh(api.getConversations);
+}
+
 interface ConversationQuery {
   data: Conversation | undefined;
   error: Error | null;

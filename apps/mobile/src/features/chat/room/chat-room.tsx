@@ -1,8 +1,9 @@
-import type { Conversation } from '@hereabouts/contract';
+import type { Conversation, MessagePage } from '@hereabouts/contract';
 import { type ReactNode, useLayoutEffect } from 'react';
 import { Loaded } from '../../../components/loaded';
 import { Screen } from '../../../components/screen';
 import { hasCode } from '../../../core/failure';
+import { useIsOnline } from '../../../core/online';
 import type { ReportMessage } from '../bubble/actions';
 import { Composer } from '../composer/composer';
 import { openRoom } from '../history/loading';
@@ -12,6 +13,8 @@ import { useOutgoing } from '../outbox/outbox';
 import { MessageList } from './message-list';
 import { RoomHeader } from './room-header';
 import { EmptyRoom, LostRoom, ReadOnlyNote, RoomSkeleton } from './room-states';
+
+const NO_HISTORY_YET: MessagePage = { messages: [], hasOlder: true, hasNewer: false };
 
 function RoomFooter({ conversation }: { conversation: Conversation }): ReactNode {
   const { id, readOnlyReason } = conversation;
@@ -29,8 +32,9 @@ interface Props {
 
 export function ChatRoom({ conversationId: id, onReport }: Props): ReactNode {
   const { data: conversation, ...conversationQuery } = useConversation(id);
-  const { page, error: pageError, ...place } = useRooms((rooms) => rooms[id] ?? UNLOADED);
+  const { page: held, error: pageError, ...place } = useRooms((rooms) => rooms[id] ?? UNLOADED);
   const outgoing = useOutgoing(id);
+  const isOnline = useIsOnline();
   const error = conversationQuery.error ?? pageError;
 
   useLayoutEffect(() => {
@@ -51,6 +55,8 @@ export function ChatRoom({ conversationId: id, onReport }: Props): ReactNode {
     );
   }
 
+  // Offline, a chat that was never opened has no history, but what is written in it must show.
+  const page = held ?? (!isOnline && outgoing.length > 0 ? NO_HISTORY_YET : undefined);
   const data = conversation && page && { conversation, page };
   return (
     <Screen

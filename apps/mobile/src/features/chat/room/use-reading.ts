@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ViewToken } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import { useIsForeground } from '../../../core/online';
+import { recountUnread } from '../list/conversations';
 import { markRead } from '../list/read-marks';
 import { type Row, seqOf } from './rows';
 
@@ -28,6 +29,7 @@ export function useReading(conversationId: string, rows: Row[]): Reading {
     markedSeq.current = reachedSeq;
     markRead(conversationId, reachedSeq);
   }, [conversationId, isWatched, reachedSeq]);
+  useEffect(() => () => recountUnread(conversationId), [conversationId]);
 
   return {
     hasSettled: lowestKey !== undefined,
