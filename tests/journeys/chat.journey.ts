@@ -1,6 +1,6 @@
 import { appPaths } from '@hereabouts/contract';
 import { expect } from '@playwright/test';
-import { readUpTo, sendNumbered, threeInAChat } from '../support/chat';
+import { chatsOf, readUpTo, sendNumbered, threeInAChat } from '../support/chat';
 import { fill, tap, test } from './fixtures';
 
 const WHOLLY = { ratio: 1 };
@@ -128,6 +128,19 @@ test('older messages load above without moving what one is reading', async ({ wo
 
   await expect(bubble(page, 'Message 71')).toBeAttached();
   expect(Math.abs((await restingPlaceOf(bubble(page, 'Message 75'))) - place)).toBeLessThan(2);
+});
+
+test('a chat too short to scroll shows all of itself, and counts as read', async ({
+  world,
+  openApp,
+}) => {
+  const { maya, leo, chat } = await threeInAChat(world);
+  await readUpTo(leo, (await sendNumbered(maya, chat, 1, 10))[8]);
+
+  const page = await openApp(leo, { link: appPaths.chat(chat) });
+
+  await expect(bubble(page, 'Message 1')).toBeInViewport(WHOLLY);
+  await expect.poll(() => chatsOf(leo)).toMatchObject([{ unreadCount: 0 }]);
 });
 
 test('dragging a bubble to the left replies to it', async ({ world, openApp }) => {

@@ -50,7 +50,7 @@ export function MessageList(props: Props): ReactNode {
   const list = useRef<FlashListRef<Row>>(null);
   const older = useHistoryEdge(id, 'older', page.hasOlder);
   const newer = useHistoryEdge(id, 'newer', page.hasNewer);
-  const { hasSettled, reachedSeq, onViewableItemsChanged } = useReading(id, rows);
+  const { hasSettled, reachedSeq, onViewableItemsChanged } = useReading(id, rows, isFollowing);
   const { destination, isFetching, toOriginal, toNewest, down } = useJumps(id, reachedSeq);
   const { isUnderWay, highlightedSeq, stop } = useTravel(list, rows, destination);
   const following = useFollowing(id, list, isUnderWay);

@@ -8,7 +8,7 @@ const NEAR_THE_END = 60;
 
 type Handlers = Pick<
   FlashListProps<Row>,
-  'onLoad' | 'onScroll' | 'onContentSizeChange' | 'onLayout'
+  'onCommitLayoutEffect' | 'onScroll' | 'onContentSizeChange' | 'onLayout'
 >;
 
 /**
@@ -38,7 +38,7 @@ export function useFollowing(
     onLayout: follow,
 
     // A list that fits on the screen never reports a scroll.
-    onLoad() {
+    onCommitLayoutEffect() {
       if (!list.current) return;
       const { getChildContainerDimensions, getWindowSize } = list.current;
       if (getChildContainerDimensions().height <= getWindowSize().height) setAtEnd(true);

@@ -62,8 +62,11 @@ export function useJumps(conversationId: string, reachedSeq: number): Jumps {
   );
 
   // A reply that the member has scrolled back to by hand is no longer a place to return to.
+  const reachedBefore = useRef(reachedSeq);
   useEffect(() => {
-    trail.current = trail.current.filter((seq) => seq > reachedSeq);
+    const isGoingDown = reachedSeq > reachedBefore.current;
+    if (isGoingDown) trail.current = trail.current.filter((seq) => seq > reachedSeq);
+    reachedBefore.current = reachedSeq;
   }, [reachedSeq]);
 
   return {

@@ -15,12 +15,14 @@ interface Reading {
 }
 
 /** Watches what is on screen, and marks it as read while the member can see it. */
-export function useReading(conversationId: string, rows: Row[]): Reading {
+export function useReading(conversationId: string, rows: Row[], isAtEnd: boolean): Reading {
   const isFocused = useIsFocused();
   const isWatched = useIsForeground() && isFocused;
   const [lowestKey, setLowestKey] = useState<string>();
 
-  const reached = rows.slice(0, rows.findIndex(({ key }) => key === lowestKey) + 1);
+  // FlashList may report no row at all as viewable in a chat that is too short to scroll.
+  const lowestIndex = rows.findIndex(({ key }) => key === lowestKey);
+  const reached = isAtEnd ? rows : rows.slice(0, lowestIndex + 1);
   const reachedSeq = seqOf(reached.findLast((row) => seqOf(row) !== null)) ?? 0;
 
   const markedSeq = useRef(0);
