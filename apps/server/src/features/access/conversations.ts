@@ -1,32 +1,32 @@
 import { CHAT_LIMITS, type ReadOnlyReason } from '@hereabouts/contract';
 import { subHours } from 'date-fns';
 import { type RawBuilder, sql } from 'kysely';
-import { canSeeMember, hasNoBlockWith, isFriendOf, type MemberId } from './members';
+import { canSeeMember, hasNoBlockWith, isFriendOf } from './members';
 
 // Each of these is about a row of `conversations`.
 
 /** The other member of a direct chat, and null in an event's. */
-export function otherMemberId(viewerId: MemberId): RawBuilder<string | null> {
+export function otherMemberId(viewerId: string): RawBuilder<string | null> {
   return sql`case conversations.first_user_id
     when ${viewerId} then conversations.second_user_id else conversations.first_user_id
   end`;
 }
 
 /** A block hides a direct chat, and also the chats of the past events that the other one hosted. */
-export function isShownTo(memberId: MemberId): RawBuilder<boolean> {
+export function isShownTo(viewerId: string): RawBuilder<boolean> {
   return sql`case conversations.type
     when 'event' then (
-      select ${hasNoBlockWith(memberId, 'hosted.hostId')}
+      select ${hasNoBlockWith(viewerId, 'hosted.hostId')}
       from events as hosted where hosted.id = conversations.event_id
     )
     else (
-      select ${canSeeMember(memberId, 'other.id')}
-      from (select ${otherMemberId(memberId)} as id) as other
+      select ${canSeeMember(viewerId, 'other.id')}
+      from (select ${otherMemberId(viewerId)} as id) as other
     )
   end`;
 }
 
-export function canReadConversation(viewerId: MemberId): RawBuilder<boolean> {
+export function canReadConversation(viewerId: string): RawBuilder<boolean> {
   return sql`(exists (
     select from conversation_members as reader
     where reader.conversation_id = conversations.id and reader.user_id = ${viewerId}

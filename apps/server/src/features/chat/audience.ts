@@ -1,5 +1,4 @@
 import { type Expression, type RawBuilder, sql } from 'kysely';
-import { isShownTo } from '../access/conversations';
 import { hasNoBlockWith } from '../access/members';
 
 /** Stands for each member of the chat in the `where` of `audienceOf`. */
@@ -13,9 +12,13 @@ export function audienceOf(
   column: string,
   where: Expression<boolean> = sql`true`,
 ): RawBuilder<string[]> {
-  return sql`to_json(array(
-    select listener.user_id from conversation_members as listener
-    where listener.conversation_id = conversations.id
-      and ${where} and ${isShownTo(LISTENER)} and ${hasNoBlockWith(LISTENER, column)}
-  ))`;
+  // A block with the host hides the chat. Naming the host out here reads their blocks only once.
+  return sql`(
+    select to_json(array(
+      select listener.user_id from conversation_members as listener
+      where listener.conversation_id = conversations.id and ${where}
+        and ${hasNoBlockWith(LISTENER, column)} and ${hasNoBlockWith(LISTENER, 'host.id')}
+    ))
+    from (select (select host_id from events where id = conversations.event_id) as id) as host
+  )`;
 }

@@ -1,8 +1,10 @@
 import { appPaths, type Message, type Notice } from '@hereabouts/contract';
 import { sql } from 'kysely';
+import { compileOnce } from '../../core/compile-once';
 import type { Context } from '../../core/context';
 import { enqueue } from '../../core/jobs';
 import { emitToMembers } from '../../core/live';
+import { Refusal } from '../../core/refusal';
 import { canSeeQuote } from '../access/messages';
 import { pushNotice } from '../notices/push';
 import { audienceOf, LISTENER } from './audience';
@@ -33,9 +35,8 @@ async function pushMessage(tx: Context, message: Message, audience: string[]): P
   await enqueue(tx, pushNotice, [{ userIds, notice, eventId: event?.id }]);
 }
 
-/** Sends a stored message to all who may see it, and returns it as its sender sees it. */
-export async function deliverMessage(tx: Context, messageId: string): Promise<Message> {
-  const { message, audience, deniedQuote } = await tx.db
+const selectDelivery = compileOnce((db, messageId: string) =>
+  db
     .selectFrom('messages')
     .innerJoin('conversations', 'conversations.id', 'messages.conversationId')
     .select([
@@ -43,8 +44,14 @@ export async function deliverMessage(tx: Context, messageId: string): Promise<Me
       audienceOf('messages.senderId').as('audience'),
       audienceOf('messages.senderId', sql`not ${canSeeQuote(LISTENER)}`).as('deniedQuote'),
     ])
-    .where('messages.id', '=', messageId)
-    .executeTakeFirstOrThrow();
+    .where('messages.id', '=', messageId),
+);
+
+/** Sends a stored message to all who may see it, and returns it as its sender sees it. */
+export async function deliverMessage(tx: Context, messageId: string): Promise<Message> {
+  const [delivery] = await selectDelivery(tx.db, messageId);
+  if (!delivery) throw new Refusal('chat_not_available');
+  const { message, audience, deniedQuote } = delivery;
 
   const shownQuote = audience.filter((id) => !deniedQuote.includes(id));
   emitToMembers(tx, shownQuote, 'message:new', message);
