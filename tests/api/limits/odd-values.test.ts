@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { api, clientEvents, errorKinds } from '@hereabouts/contract';
 import { CHICAGO } from '@hereabouts/dev/protocol';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { z } from 'zod';
 import { HOUR } from '../../support/time';

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { z } from 'zod';
+
+const TRIED_IN_EVERY_FIELD = ['with \0 in it', 'half \ud83d pair', randomUUID(), 2 ** 53 - 1, null];
 
 const ODD_TEXTS = [
   '',
   ' ',
   '\0',
-  'a\0b',
-  'half \ud83d pair',
   '\udc00',
   '\u202e',
   '👩‍👩‍👧‍👦'.repeat(4),
@@ -23,7 +23,6 @@ const ODD_TEXTS = [
   'Infinity',
   '1e999',
   '00000000-0000-0000-0000-000000000000',
-  randomUUID(),
   `/media/${randomUUID()}`,
   '0000-01-01',
   '2027-02-30',
@@ -37,8 +36,8 @@ const ODD_TEXTS = [
   '0,0,1e-320,1e-320',
   '+23:59',
 ];
-const ODD_NUMBERS = [0, -1, 0.5, 90, -180, 1e-320, 2 ** 31 - 1, 2 ** 31, 2 ** 53, 1e308, -1e308];
-const WRONG_TYPES = [undefined, null, true, [], [[]], [null], {}, { length: 1e9 }, { toString: 1 }];
+const ODD_NUMBERS = [0, -1, 0.5, 90, -180, 1e-320, 2 ** 31 - 1, 2 ** 31, 1e308, -1e308];
+const WRONG_TYPES = [undefined, true, [], [[]], [null], {}, { length: 1e9 }, { toString: 1 }];
 
 const oddValue = fc.oneof(
   { arbitrary: fc.constantFrom(...ODD_TEXTS, ...ODD_NUMBERS, ...WRONG_TYPES), weight: 6 },
@@ -97,12 +96,13 @@ export function withOneOddValue(input) {
     .map(([path, value]) => withValueAt(input, path, value));
 }
 
-/** Set ODD_SEED and ODD_RUNS_PER_FIELD for a wider search. */
+/** The usual suspects in every field, then random picks. ODD_SEED and ODD_PICKS widen the search. */
 export function runsFor(input) {
-  const { ODD_SEED = 1, ODD_RUNS_PER_FIELD = 12 } = process.env;
-  return {
-    seed: Number(ODD_SEED),
-    numRuns: ODD_RUNS_PER_FIELD * pathsInto(input).length,
-    unbiased: true,
-  };
+  const { ODD_SEED = 1, ODD_PICKS = 8 } = process.env;
+  const paths = pathsInto(input);
+  const examples = paths.flatMap((path) =>
+    TRIED_IN_EVERY_FIELD.map((value) => [withValueAt(input, path, value)]),
+  );
+  const numRuns = examples.length + ODD_PICKS * paths.length;
+  return { examples, numRuns, seed: Number(ODD_SEED), unbiased: true };
 }
