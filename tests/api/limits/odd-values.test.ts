@@ -31,6 +31,7 @@ beforeEach(async () => {
     replyToId: message.id,
     email: member.email,
     code: '123456',
+    clientId: 'first',
     birthDate: '1990-01-01',
     cityId: CHICAGO.cityId,
     startAt: world.timeIn(2 * HOUR),
@@ -54,6 +55,11 @@ function toUrlText(value) {
   return (typeof value === 'string' ? value : `${JSON.stringify(value)}`).toWellFormed();
 }
 
+/** A repeated client id would be answered from the first call, with nothing stored. */
+function withFreshClientId(input) {
+  return input?.clientId === examples.clientId ? { ...input, clientId: randomUUID() } : input;
+}
+
 function send(caller, { method, path }, { params, query, body }) {
   const pathname = path.replace(/:(\w+)/g, (_, key) =>
     encodeURIComponent(toUrlText(params?.[key])),
@@ -65,7 +71,7 @@ function send(caller, { method, path }, { params, query, body }) {
   return fetch(`${world.url}${pathname}?${search}`, {
     method,
     headers: { authorization: `Bearer ${caller.token}`, 'content-type': 'application/json' },
-    body: method === 'GET' ? undefined : JSON.stringify(body),
+    body: method === 'GET' ? undefined : JSON.stringify(withFreshClientId(body)),
   });
 }
 
@@ -94,10 +100,7 @@ test.each(Object.keys(clientEvents))('odd values never break %s', async (name) =
 
   await fc.assert(
     fc.asyncProperty(withOneOddValue(valid), async ({ payload }) => {
-      // A repeated client id would be answered from the first message, with nothing stored.
-      if (payload?.clientId === 'Example') payload.clientId = randomUUID();
-
-      const { error } = await socket.io.emitWithAck(name, payload);
+      const { error } = await socket.io.emitWithAck(name, withFreshClientId(payload));
 
       expect(errorKinds[error?.code]?.status ?? 200).toBeLessThan(500);
     }),
