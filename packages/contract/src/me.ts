@@ -101,6 +101,12 @@ export const meRoutes = {
     rate: { count: 30, seconds: 60 },
     body: pointSchema,
   },
+  forgetLocation: {
+    method: 'DELETE',
+    path: '/me/location',
+    summary: 'Forgets the member’s position, which takes them out of People',
+    access: 'member',
+  },
   deleteMe: {
     method: 'DELETE',
     path: '/me',

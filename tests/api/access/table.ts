@@ -73,6 +73,7 @@ export const ROUTES = {
   getMe: [MEMBERS],
   updateMe: [MEMBERS, body({ bio: 'Hello' })],
   updateLocation: [MEMBERS, body(CHICAGO.centre)],
+  forgetLocation: [MEMBERS],
   registerPushToken: [MEMBERS, body({ token: 'phone', platform: 'ios' })],
   redeemReceipt: [membersGet('receipt_unknown'), body({ receipt: 'none' })],
   startBoost: [membersGet('premium_required')],

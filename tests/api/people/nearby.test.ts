@@ -110,6 +110,14 @@ describe('who is listed', () => {
     expect(await namesInPeople(viewer)).toEqual(['Maya']);
   });
 
+  test('a member is gone as soon as their position is forgotten', async () => {
+    const maya = await world.member({ displayName: 'Maya' });
+
+    await maya.call(api.forgetLocation);
+
+    expect(await namesInPeople(viewer)).toEqual([]);
+  });
+
   test('a member is back as soon as they leave sleep mode', async () => {
     const maya = await world.member({ displayName: 'Maya' });
     await maya.updateMe({ sleepMode: true });

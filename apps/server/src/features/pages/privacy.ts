@@ -18,7 +18,8 @@ export const privacyPage = renderPage({
     <section>
       <h2>Your location</h2>
       <p>The app reads it only while it’s open, and only if you allow it. We keep just your latest
-        position, rounded to about 500 metres. Others see a distance in whole kilometres, never a place.</p>
+        position, rounded to about 500 metres. Others see a distance in whole kilometres, never a place.
+        Turn location off, and we forget the position when you next open the app.</p>
       <p>Under <b>Profile › Privacy</b> you can hide that distance, or leave People with sleep mode.</p>
     </section>
     <section>

@@ -24,6 +24,10 @@ export async function updatePosition(ctx: Context, userId: string, exact: Point)
     .execute();
 }
 
+export async function forgetPosition(ctx: Context, userId: string): Promise<void> {
+  await ctx.db.deleteFrom('presence').where('userId', '=', userId).execute();
+}
+
 /** People filters on copies of these fields, so they change in the profile's own transaction. */
 export async function copyProfileToPresence(tx: Context, userId: string): Promise<void> {
   await tx.db
