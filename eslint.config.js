@@ -36,9 +36,9 @@ const importZones = [
   ...oneWay(
     under(`${SERVER}/features`, [
       ['account', 'moderation', 'safety', 'identities'],
-      ['auth', 'joining', 'friends', 'people', 'premium'],
+      ['auth', 'joining', 'friends', 'people', 'premium', 'verification'],
       ['events', 'profile'],
-      ['chat', 'map', 'verification'],
+      ['chat', 'map'],
       ['media', 'notices', 'places'],
       ['access'],
     ]),

@@ -16,6 +16,7 @@ import { placeRoutes } from './places';
 import { premiumRoutes } from './premium';
 import type { Routes } from './route';
 import { safetyRoutes } from './safety';
+import { verificationRoutes } from './verification';
 
 /** Every HTTP route of the server. */
 export const api = {
@@ -39,6 +40,7 @@ export const api = {
   ...friendRoutes,
   ...premiumRoutes,
   ...safetyRoutes,
+  ...verificationRoutes,
   ...moderationRoutes,
   ...noticeRoutes,
   ...pageRoutes,

@@ -11,6 +11,7 @@ import { peopleErrors } from './people';
 import { premiumErrors } from './premium';
 import type { ErrorKinds } from './route';
 import { safetyErrors } from './safety';
+import { verificationErrors } from './verification';
 
 export const errorKinds = {
   invalid_input: { status: 400, message: 'Something in that request is not valid.' },
@@ -35,6 +36,7 @@ export const errorKinds = {
   ...friendErrors,
   ...premiumErrors,
   ...safetyErrors,
+  ...verificationErrors,
   ...moderationErrors,
 } as const satisfies ErrorKinds;
 

@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { memberSchema } from './members';
 import { type ErrorKinds, idSchema, type Routes } from './route';
 import { paragraphSchema } from './text';
-import { verificationErrors, verificationRoutes } from './verification';
 
 export const REPORT_LIMITS = { note: { max: 500 } } as const;
 
@@ -64,10 +63,8 @@ export const safetyRoutes = {
     access: 'session',
     reply: z.object({ email: z.string() }),
   },
-  ...verificationRoutes,
 } as const satisfies Routes;
 
 export const safetyErrors = {
   not_yourself: { status: 400, message: 'You can’t block or report yourself.' },
-  ...verificationErrors,
 } as const satisfies ErrorKinds;

@@ -17,6 +17,7 @@ import { places } from './places';
 import { premium } from './premium';
 import { profile } from './profile';
 import { safety } from './safety';
+import { verification } from './verification';
 
 export const features: Feature[] = [
   health,
@@ -35,6 +36,7 @@ export const features: Feature[] = [
   friends,
   premium,
   safety,
+  verification,
   moderation,
   pages,
 ];

@@ -1,6 +1,6 @@
 import { type Context, inTransaction } from '../../core/context';
 import { revokeIdentities } from '../identities/revoke';
-import { deletePhotos, photoUrlOf } from '../media/photos';
+import { deletePhotosOf } from '../media/photos';
 import { eraseMember } from './erase-member';
 
 export function deleteAccount(ctx: Context, accountId: string): Promise<void> {
@@ -20,15 +20,7 @@ export function deleteAccount(ctx: Context, accountId: string): Promise<void> {
       .executeTakeFirst();
     if (member) await eraseMember(tx, member.id);
 
-    const photos = await tx.db
-      .selectFrom('photos')
-      .select('id')
-      .where('accountId', '=', accountId)
-      .execute();
-    await deletePhotos(
-      tx,
-      photos.map(({ id }) => photoUrlOf(id)),
-    );
+    await deletePhotosOf(tx, accountId);
     await revokeIdentities(tx, accountId);
     // Identities, sessions and push tokens go with this row.
     await tx.db.deleteFrom('accounts').where('id', '=', accountId).execute();

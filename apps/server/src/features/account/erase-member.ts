@@ -2,12 +2,14 @@ import type { Updateable } from 'kysely';
 import type { Context } from '../../core/context';
 import { closeSockets, memberRoom } from '../../core/live';
 import type { Tables } from '../../core/tables';
+import { lockMember } from '../access/lock-member';
 import { erasePhotosSentBy } from '../chat/erase-message';
 import { cancelHostedEvents } from '../events/close-events';
 import { endAllFriendships } from '../friends/end-friendships';
 import { releaseSeats } from '../joining/release-seats';
+import { forgetPosition } from '../profile/position';
+import { resetVerification } from '../profile/reset-verification';
 import { announceMember } from '../safety/announce-member';
-import { resetVerification } from '../verification/reset';
 
 const EMPTY_PROFILE: Updateable<Tables['users']> = {
   displayName: 'Deleted user',
@@ -23,7 +25,6 @@ const EMPTY_PROFILE: Updateable<Tables['users']> = {
 };
 
 async function eraseTraces({ db }: Context, userId: string): Promise<void> {
-  await db.deleteFrom('presence').where('userId', '=', userId).execute();
   await db.deleteFrom('subscriptions').where('userId', '=', userId).execute();
   await db.deleteFrom('verificationRequests').where('userId', '=', userId).execute();
   await db
@@ -36,12 +37,14 @@ async function eraseTraces({ db }: Context, userId: string): Promise<void> {
 
 /** Leaves only an empty row, so that the member's messages can read "Deleted user". */
 export async function eraseMember(tx: Context, userId: string): Promise<void> {
+  await lockMember(tx, userId);
   await resetVerification(tx, userId);
   await announceMember(tx, userId);
   await releaseSeats(tx, userId);
   await cancelHostedEvents(tx, userId);
   await endAllFriendships(tx, userId);
   await erasePhotosSentBy(tx, userId);
+  await forgetPosition(tx, userId);
   await eraseTraces(tx, userId);
   await tx.db
     .updateTable('users')

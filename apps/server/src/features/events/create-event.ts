@@ -1,8 +1,7 @@
 import type { EventView, NewEvent } from '@hereabouts/contract';
 import { type Context, inTransaction } from '../../core/context';
-import { Refusal } from '../../core/refusal';
 import type { Viewer } from '../../core/sessions';
-import { lockMember } from '../access/lock-member';
+import { lockViewer } from '../access/lock-member';
 import { createEventChat } from '../chat/membership';
 import { announceEvent } from './announce';
 import { replaceCover } from './cover';
@@ -54,11 +53,8 @@ async function insertEvent(tx: Context, host: Viewer, fields: NewEvent): Promise
 
 export function createEvent(ctx: Context, host: Viewer, fields: NewEvent): Promise<EventView> {
   return inTransaction(ctx, async (tx) => {
-    // A retry waits here for its first try, and a new event for a suspension or deletion under way.
-    const { suspended, deletedAt } = await lockMember(tx, host.id);
-    if (deletedAt) throw new Refusal('signed_out');
-    if (suspended) throw new Refusal('suspended');
-
+    // A retry waits here for its first try.
+    await lockViewer(tx, host);
     const id = (await findEarlierTry(tx, host, fields)) ?? (await insertEvent(tx, host, fields));
     return readEvent(tx, host, id);
   });

@@ -1,12 +1,13 @@
 import type { Context } from '../../core/context';
 import { emitToMembers } from '../../core/live';
 import { isAnyOf } from '../../core/sql';
-import { lockPair, settleRequest } from './pair';
+import { lockMembers } from '../access/lock-member';
+import { settleRequest } from './pair';
 
 /** Also cancels a waiting request, whoever sent it. */
 export async function endFriendship(tx: Context, userId: string, otherId: string): Promise<void> {
   const pair = [userId, otherId];
-  await lockPair(tx, userId, otherId);
+  await lockMembers(tx, pair);
   await settleRequest(tx, { requesterId: userId, addresseeId: otherId }, 'cancelled');
   await settleRequest(tx, { requesterId: otherId, addresseeId: userId }, 'cancelled');
 

@@ -2,8 +2,8 @@ import type { Friendship } from '@hereabouts/contract';
 import type { Context } from '../../core/context';
 import { emitToMembers } from '../../core/live';
 import { Refusal } from '../../core/refusal';
-import { isAnyOf } from '../../core/sql';
 import { friendshipWith } from '../access/friends';
+import { lockMembers } from '../access/lock-member';
 import { canSeeMember } from '../access/members';
 
 export interface Link {
@@ -12,36 +12,22 @@ export interface Link {
 }
 
 /**
- * Every change between two members locks both, in one order. Crossed requests, a request against
- * a block, and many requests from one member then happen one after another. It returns whether
- * both accounts still exist.
+ * Locks the two members, and says how the viewer stands with the other. Crossed requests, a request
+ * against a block, and many requests from one member then happen one after another.
  */
-export async function lockPair(tx: Context, userId: string, otherId: string): Promise<boolean> {
-  const locked = await tx.db
-    .selectFrom('users')
-    .select('id')
-    .where(isAnyOf('id', [userId, otherId]))
-    .where('deletedAt', 'is', null)
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
-  return locked.length === 2;
-}
-
-/** Locks the two members, and says how the viewer stands with the other. */
 export async function lockFriendship(
   tx: Context,
   viewerId: string,
   otherId: string,
 ): Promise<Friendship> {
-  const bothExist = await lockPair(tx, viewerId, otherId);
+  const pair = await lockMembers(tx, [viewerId, otherId]);
   const other = await tx.db
     .selectFrom('users')
     .select(friendshipWith(viewerId, 'users.id').as('friendship'))
     .where('id', '=', otherId)
     .where(canSeeMember(viewerId, 'users.id'))
     .executeTakeFirst();
-  if (!bothExist || !other) throw new Refusal('member_not_available');
+  if (!other || pair.some(({ deletedAt }) => deletedAt)) throw new Refusal('member_not_available');
   return other.friendship;
 }
 

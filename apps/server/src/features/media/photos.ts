@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { PhotoPurpose, UploadedPhoto } from '@hereabouts/contract';
 import { subDays } from 'date-fns';
+import { type RawBuilder, sql } from 'kysely';
 import { type Context, inTransaction } from '../../core/context';
 import { enqueue, type Job } from '../../core/jobs';
 import { Refusal } from '../../core/refusal';
@@ -11,10 +12,6 @@ import { removePhotoFiles, writePhotoFiles } from './photo-files';
 
 const URL_PREFIX = '/media/';
 const UNATTACHED_DAYS = 1;
-
-export function photoUrlOf(photoId: string): string {
-  return URL_PREFIX + photoId;
-}
 
 export function photoIdOf(url: string): string {
   return url.slice(URL_PREFIX.length);
@@ -33,7 +30,7 @@ export async function storePhoto(
     .values({ id, ...origin, width, height, createdAt: ctx.now() })
     .execute();
   await writePhotoFiles(ctx, id, files);
-  return { url: photoUrlOf(id), width, height };
+  return { url: URL_PREFIX + id, width, height };
 }
 
 interface Attachment {
@@ -61,29 +58,26 @@ export async function attachPhotos(
 }
 
 /** The photos stop being served at the commit, and their files go right after. */
-export async function deletePhotos(ctx: Context, urls: string[]): Promise<void> {
-  if (urls.length === 0) return;
-  await inTransaction(ctx, async (tx) => {
-    const deleted = await tx.db
-      .deleteFrom('photos')
-      .where(isAnyOf('id', urls.map(photoIdOf)))
-      .returning('id')
-      .execute();
-    await enqueue(tx, removePhotoFiles, deleted);
-  });
+async function deletePhotosWhere(tx: Context, which: RawBuilder<boolean>): Promise<void> {
+  const deleted = await tx.db.deleteFrom('photos').where(which).returning('id').execute();
+  await enqueue(tx, removePhotoFiles, deleted);
+}
+
+export async function deletePhotos(tx: Context, urls: string[]): Promise<void> {
+  if (urls.length > 0) await deletePhotosWhere(tx, isAnyOf('id', urls.map(photoIdOf)));
+}
+
+export function deletePhotosOf(tx: Context, accountId: string): Promise<void> {
+  return deletePhotosWhere(tx, sql`account_id = ${accountId}`);
 }
 
 export const forgetUnattachedPhotos: Job<void> = {
   name: 'forget-unattached-photos',
   schedule: '30 * * * *',
-  run: (ctx) =>
-    inTransaction(ctx, async (tx) => {
-      const deleted = await tx.db
-        .deleteFrom('photos')
-        .where('attachedTo', 'is', null)
-        .where('createdAt', '<', subDays(tx.now(), UNATTACHED_DAYS))
-        .returning('id')
-        .execute();
-      await enqueue(tx, removePhotoFiles, deleted);
-    }),
+  run(ctx) {
+    const cutoff = subDays(ctx.now(), UNATTACHED_DAYS);
+    return inTransaction(ctx, (tx) =>
+      deletePhotosWhere(tx, sql`attached_to is null and created_at < ${cutoff}`),
+    );
+  },
 };

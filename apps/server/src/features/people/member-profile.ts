@@ -31,7 +31,7 @@ async function readHostedEvents(
     .limit(EVENTS_SHOWN)
     .execute();
   const eventIds = events.map(({ id }) => id);
-  return eventIds.length > 0 ? readEvents(ctx, viewer, eventIds) : [];
+  return readEvents(ctx, viewer, eventIds);
 }
 
 export async function readMemberProfile(

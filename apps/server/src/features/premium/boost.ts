@@ -4,6 +4,7 @@ import { type Context, inTransaction } from '../../core/context';
 import { emitToMembers } from '../../core/live';
 import { Refusal } from '../../core/refusal';
 import type { Viewer } from '../../core/sessions';
+import { lockViewer } from '../access/lock-member';
 import { isListedInPeople } from '../access/people';
 
 export async function startBoost(ctx: Context, viewer: Viewer): Promise<void> {
@@ -11,12 +12,7 @@ export async function startBoost(ctx: Context, viewer: Viewer): Promise<void> {
 
   await inTransaction(ctx, async (tx) => {
     const now = tx.now();
-    const { boostedUntil } = await tx.db
-      .selectFrom('users')
-      .select('boostedUntil')
-      .where('id', '=', viewer.id)
-      .forNoKeyUpdate()
-      .executeTakeFirstOrThrow();
+    const { boostedUntil } = await lockViewer(tx, viewer);
     if (boostedUntil && nextBoostAt(boostedUntil) > now) throw new Refusal('boost_used');
 
     const listing = await tx.db

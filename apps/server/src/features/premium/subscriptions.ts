@@ -4,6 +4,7 @@ import { enqueue, type Job } from '../../core/jobs';
 import { emitToMembers } from '../../core/live';
 import type { Subscription } from '../../core/outside/receipt-verifier';
 import { Refusal } from '../../core/refusal';
+import { lockMember } from '../access/lock-member';
 
 /** A store keeps trying a failed payment, so a lapsed subscription may come back for this long. */
 const BILLING_RETRY_DAYS = 60;
@@ -20,14 +21,8 @@ function saveSubscription(
   { id, expiresAt }: Subscription,
 ): Promise<void> {
   return inTransaction(ctx, async (tx) => {
-    const member = await tx.db
-      .selectFrom('users')
-      .select('id')
-      .where('id', '=', userId)
-      .where('deletedAt', 'is', null)
-      .forNoKeyUpdate()
-      .executeTakeFirst();
-    if (!member) throw new Refusal('signed_out');
+    const { deletedAt } = await lockMember(tx, userId);
+    if (deletedAt) throw new Refusal('signed_out');
 
     const saved = await tx.db
       .insertInto('subscriptions')

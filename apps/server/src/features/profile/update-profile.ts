@@ -2,22 +2,18 @@ import type { Me, ProfileChanges } from '@hereabouts/contract';
 import { type Context, inTransaction } from '../../core/context';
 import { emitToMembers } from '../../core/live';
 import type { Viewer } from '../../core/sessions';
+import { lockViewer } from '../access/lock-member';
 import { attachPhotos, deletePhotos } from '../media/photos';
 import { requireCity } from '../places/cities';
-import { resetVerification } from '../verification/reset';
 import { readMe } from './me';
 import { copyProfileToPresence } from './position';
+import { resetVerification } from './reset-verification';
 
 export function updateProfile(ctx: Context, viewer: Viewer, changes: ProfileChanges): Promise<Me> {
   const { id, accountId } = viewer;
 
   return inTransaction(ctx, async (tx) => {
-    const before = await tx.db
-      .selectFrom('users')
-      .select(['photoUrls', 'city'])
-      .where('id', '=', id)
-      .forNoKeyUpdate()
-      .executeTakeFirstOrThrow();
+    const before = await lockViewer(tx, viewer);
     const { cityId, photoUrls = before.photoUrls, ...fields } = changes;
     const city = cityId ? requireCity(cityId) : before.city;
 

@@ -2,20 +2,19 @@ import type { api, ReplyOf } from '@hereabouts/contract';
 import { type Context, inTransaction } from '../../core/context';
 import { emitToMembers } from '../../core/live';
 import { Refusal } from '../../core/refusal';
+import { lockMembers } from '../access/lock-member';
 import { memberJson } from '../access/members';
 import { endFriendship } from '../friends/end-friendships';
 import { releaseSeats } from '../joining/release-seats';
 
 export async function block(ctx: Context, blockerId: string, blockedId: string): Promise<void> {
   if (blockedId === blockerId) throw new Refusal('not_yourself');
-  // Being blocked does not keep a member from blocking back, so visibility is not asked here.
-  await ctx.db
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', blockedId)
-    .executeTakeFirstOrThrow(() => new Refusal('not_found'));
 
   await inTransaction(ctx, async (tx) => {
+    // Being blocked does not keep a member from blocking back, so visibility is not asked here.
+    const pair = await lockMembers(tx, [blockerId, blockedId]);
+    if (pair.length < 2) throw new Refusal('member_not_available');
+
     const { numInsertedOrUpdatedRows: isNew } = await tx.db
       .insertInto('blocks')
       .values({ blockerId, blockedId, createdAt: tx.now() })

@@ -1,9 +1,6 @@
 import { api } from '@hereabouts/contract';
 import type { Feature } from '../../core/feature';
 import { route } from '../../core/route';
-import { readMe } from '../profile/me';
-import { poseFor } from '../verification/pose';
-import { requestVerification } from '../verification/request';
 import { block, listBlocked, unblock } from './blocks';
 import { contactAddress } from './contact';
 import { fileReport } from './reports';
@@ -15,10 +12,5 @@ export const safety: Feature = {
     route(api.unblockMember, (ctx, { viewer, params }) => unblock(ctx, viewer.id, params.userId)),
     route(api.report, (ctx, { viewer, body }) => fileReport(ctx, viewer.id, body)),
     route(api.getContact, (ctx) => ({ email: contactAddress(ctx.settings) })),
-    route(api.getPose, async (ctx, { viewer }) => ({ poseCode: await poseFor(ctx, viewer.id) })),
-    route(api.requestVerification, async (ctx, { viewer, body }) => {
-      await requestVerification(ctx, viewer, body.selfieUrl);
-      return readMe(ctx, viewer.accountId);
-    }),
   ],
 };

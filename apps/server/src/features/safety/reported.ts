@@ -16,7 +16,7 @@ async function readProfile(ctx: Context, userId: string): Promise<Reported> {
     .select(['id as authorId', 'displayName as title', 'bio as text', 'photoUrls'])
     .where('id', '=', userId)
     .where('deletedAt', 'is', null)
-    .executeTakeFirstOrThrow(() => new Refusal('not_found'));
+    .executeTakeFirstOrThrow(() => new Refusal('member_not_available'));
   return { ...profile, place: null };
 }
 
