@@ -1,13 +1,17 @@
+import { Button } from '@hereabouts/mobile/src/components/button';
 import { Icon } from '@hereabouts/mobile/src/components/icon';
 import { Tappable } from '@hereabouts/mobile/src/components/tappable';
 import { Text } from '@hereabouts/mobile/src/components/text';
 import { radius, size, space, themedStyles } from '@hereabouts/mobile/src/core/theme';
-import type { AppleButtonProps, SocialSignIn } from '@hereabouts/mobile/src/device/social-sign-in';
+import type {
+  ProviderButtonProps,
+  SocialSignIn,
+} from '@hereabouts/mobile/src/device/social-sign-in';
 import type { ReactNode } from 'react';
 
 const APPLE_LABEL = 'Continue with Apple';
 
-function AppleButton({ onPress }: AppleButtonProps): ReactNode {
+function AppleButton({ onPress }: ProviderButtonProps): ReactNode {
   const styles = useStyles();
   return (
     <Tappable aria-label={APPLE_LABEL} style={styles.button} onPress={onPress}>
@@ -16,6 +20,12 @@ function AppleButton({ onPress }: AppleButtonProps): ReactNode {
         {APPLE_LABEL}
       </Text>
     </Tappable>
+  );
+}
+
+function GoogleButton({ onPress }: ProviderButtonProps): ReactNode {
+  return (
+    <Button kind="secondary" icon="logo-google" label="Continue with Google" onPress={onPress} />
   );
 }
 
@@ -30,7 +40,10 @@ export function createStandInSocialSignIn(): SocialSignIn {
         nonce: 'unchecked',
       }),
     },
-    google: { signIn: async () => ({ identityToken: 'google@hereabouts.test' }) },
+    google: {
+      Button: GoogleButton,
+      signIn: async () => ({ identityToken: 'google@hereabouts.test' }),
+    },
   };
 }
 

@@ -21,6 +21,7 @@ jest.mock('@react-native-google-signin/google-signin', () => ({
     signIn: jest.fn(),
     signOut: jest.fn(),
   },
+  GoogleSigninButton: Object.assign(require('react-native').View, { Size: { Wide: 1 } }),
 }));
 
 beforeEach(() => jest.clearAllMocks());
@@ -82,5 +83,14 @@ describe('Google', () => {
     GoogleSignin.signIn.mockResolvedValue({ type: 'cancelled', data: null });
 
     expect(await google.signIn()).toBe('cancelled');
+  });
+
+  test('reports a press on its own button', () => {
+    const onPress = jest.fn();
+    render(<google.Button onPress={onPress} />);
+
+    screen.root.props.onPress();
+
+    expect(onPress).toHaveBeenCalledTimes(1);
   });
 });

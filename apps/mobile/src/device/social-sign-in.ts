@@ -1,19 +1,18 @@
 import type { AppleCredential, GoogleCredential } from '@hereabouts/contract';
 import type { ComponentType } from 'react';
 
-export interface AppleButtonProps {
+export interface ProviderButtonProps {
   onPress: () => void;
 }
 
-export interface AppleSignIn {
-  /** Apple draws its own button. */
-  Button: ComponentType<AppleButtonProps>;
-  signIn: () => Promise<AppleCredential | 'cancelled'>;
+interface Provider<Credential> {
+  /** Each provider draws its own button. */
+  Button: ComponentType<ProviderButtonProps>;
+  signIn: () => Promise<Credential | 'cancelled'>;
 }
 
-export interface GoogleSignIn {
-  signIn: () => Promise<GoogleCredential | 'cancelled'>;
-}
+export type AppleSignIn = Provider<AppleCredential>;
+export type GoogleSignIn = Provider<GoogleCredential>;
 
 /** Each is null when this build or this phone cannot offer it. */
 export interface SocialSignIn {

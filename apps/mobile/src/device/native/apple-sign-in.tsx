@@ -9,14 +9,14 @@ import {
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
 import { radius, size, useTheme } from '../../core/theme';
-import type { AppleButtonProps, AppleSignIn } from '../social-sign-in';
+import type { AppleSignIn, ProviderButtonProps } from '../social-sign-in';
 
 const BUTTON_STYLES = {
   dark: AppleAuthenticationButtonStyle.WHITE,
   light: AppleAuthenticationButtonStyle.BLACK,
 };
 
-function AppleButton({ onPress }: AppleButtonProps): ReactNode {
+function AppleButton({ onPress }: ProviderButtonProps): ReactNode {
   const { scheme } = useTheme();
   return (
     <AppleAuthenticationButton

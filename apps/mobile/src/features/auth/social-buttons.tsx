@@ -24,32 +24,31 @@ export function SocialButtons(): ReactNode {
   const { data: onServer } = useQuery(queryFor(api.getSignInProviders));
   const withApple = useMutation({ mutationFn: signInWithApple });
   const withGoogle = useMutation({ mutationFn: signInWithGoogle });
+  const offersApple = apple && onServer?.apple;
+  const offersGoogle = google && onServer?.google;
 
-  return (
-    <>
-      {apple &&
-        onServer?.apple &&
-        // Apple's own button has no busy or disabled look.
-        (withApple.isPending || withGoogle.isPending ? (
+  // The providers' own buttons have no busy look.
+  if (withApple.isPending || withGoogle.isPending) {
+    return (
+      <>
+        {offersApple && (
           <Button
+            disabled
             icon="logo-apple"
             label="Continue with Apple"
             busy={withApple.isPending}
-            disabled
           />
-        ) : (
-          <apple.Button onPress={() => withApple.mutate(apple)} />
-        ))}
-      {google && onServer?.google && (
-        <Button
-          kind="secondary"
-          icon="logo-google"
-          label="Continue with Google"
-          busy={withGoogle.isPending}
-          disabled={withApple.isPending}
-          onPress={() => withGoogle.mutate(google)}
-        />
-      )}
+        )}
+        {offersGoogle && (
+          <Button disabled label="Continue with Google" busy={withGoogle.isPending} />
+        )}
+      </>
+    );
+  }
+  return (
+    <>
+      {offersApple && <apple.Button onPress={() => withApple.mutate(apple)} />}
+      {offersGoogle && <google.Button onPress={() => withGoogle.mutate(google)} />}
     </>
   );
 }
