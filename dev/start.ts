@@ -30,7 +30,7 @@ async function start(): Promise<void> {
 Hereabouts is running. Ctrl-C ends it.
 
   Browser preview  http://localhost:${PREVIEW_PORT}
-  Phone (Expo Go)  exp://${host}:${PHONE_PORT}
+  Phone (Expo Go)  exp://${host}:${PHONE_PORT}  (see docs/phone.md first)
   Server           http://localhost:${PORT}
   Mailbox          http://localhost:${PORT}/dev/mail
 
@@ -38,7 +38,12 @@ Test logins, each one tap under "dev" at the edge of the app:
 ${TEST_LOGINS.map(({ email, label }) => `  ${email.padEnd(24)} ${label}`).join('\n')}
 `);
 
-  const env = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_SERVER_PORT: PORT };
+  // Not EXPO_OFFLINE: that hides the Expo account, without which an iPhone's Expo Go opens nothing.
+  const env = {
+    EXPO_NO_DEPENDENCY_VALIDATION: '1',
+    EXPO_NO_TELEMETRY: '1',
+    EXPO_PUBLIC_SERVER_PORT: PORT,
+  };
   const bundlers = concurrently(
     [
       { name: 'phone', command: `expo start dev/phone --go --port ${PHONE_PORT}`, env },
