@@ -1,10 +1,12 @@
 import { ThemeContext, themes } from '@hereabouts/mobile/src/core/theme';
 import { createNativeMaps } from '@hereabouts/mobile/src/device/native/maps';
+import { useIsFocused } from '@react-navigation/native';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { createRef } from 'react';
 
 const mockAnimateToRegion = jest.fn();
 
+jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn() }));
 jest.mock('react-native-maps', () => {
   const { useImperativeHandle } = require('react');
   const { View } = require('react-native');
@@ -24,7 +26,10 @@ const BERLIN = { latitude: 52.52, longitude: 13.405 };
 const map = () => screen.getByTestId('map');
 const marker = () => screen.getByTestId('marker');
 
-beforeEach(() => mockAnimateToRegion.mockClear());
+beforeEach(() => {
+  mockAnimateToRegion.mockClear();
+  useIsFocused.mockReturnValue(true);
+});
 
 function layOut() {
   fireEvent(screen.root, 'layout', { nativeEvent: { layout: { width: 390, height: 844 } } });
@@ -64,14 +69,17 @@ test('the first viewport is reported as soon as the map is ready', () => {
   expect(onSettle.mock.lastCall[0]).toMatchObject({ centre: CHICAGO, zoom: 13 });
 });
 
-test('a move asked for too early is made once the map is ready', () => {
+test('a move asked for too early is made once the map is ready', async () => {
   const { ref } = showMap();
   act(() => ref.current.moveTo({ centre: BERLIN, zoom: 13 }));
+  await new Promise(requestAnimationFrame);
   expect(mockAnimateToRegion).not.toHaveBeenCalled();
 
   fireEvent(map(), 'mapReady');
 
-  expect(mockAnimateToRegion).toHaveBeenCalledWith(expect.objectContaining(BERLIN), 550);
+  await waitFor(() =>
+    expect(mockAnimateToRegion).toHaveBeenCalledWith(expect.objectContaining(BERLIN), 550),
+  );
 });
 
 test('a move asked for before the first layout is where the map starts', () => {
@@ -82,6 +90,36 @@ test('a move asked for before the first layout is where the map starts', () => {
   layOut();
 
   expect(map().props.initialRegion).toMatchObject(BERLIN);
+});
+
+describe('under another screen', () => {
+  const inChicago = () => (
+    <maps.Map initialCamera={{ centre: CHICAGO, zoom: 13 }} onSettle={jest.fn()} />
+  );
+
+  function coverMap() {
+    useIsFocused.mockReturnValue(false);
+    screen.rerender(inChicago());
+  }
+
+  beforeEach(() => {
+    render(inChicago());
+    layOut();
+  });
+
+  test('a map that is not ready yet is dropped, to start over when it shows', () => {
+    coverMap();
+
+    expect(screen.queryByTestId('map')).toBeNull();
+  });
+
+  test('a map that is ready is kept', () => {
+    fireEvent(map(), 'mapReady');
+
+    coverMap();
+
+    expect(map()).toBeOnTheScreen();
+  });
 });
 
 test.each([

@@ -13,12 +13,14 @@ import { isFiltering, NO_FILTERS, STARTING_FILTERS } from '../features/map/filte
 import { whatIsHere } from '../features/map/here';
 import { useHereSheetReach } from '../features/map/here-sheet';
 import { MapButtons } from '../features/map/map-buttons';
-import { MapHeader, useHeaderReach } from '../features/map/map-header';
+import { MapCover } from '../features/map/map-cover';
+import { MapHeader } from '../features/map/map-header';
 import { MapSearch } from '../features/map/map-search';
 import { Markers } from '../features/map/markers';
 import { PreviewSheet } from '../features/map/preview-sheet';
 import { useCamera } from '../features/map/use-camera';
 import { useMapContent } from '../features/map/use-map-content';
+import { useMapPadding } from '../features/map/use-map-padding';
 
 export function MapScreen(): ReactNode {
   const { maps } = outside();
@@ -30,7 +32,9 @@ export function MapScreen(): ReactNode {
   const [isSearching, setIsSearching] = useState(false);
   const ownPosition = usePosition(({ point }) => point);
   const cardTop = useSharedValue(useWindowDimensions().height);
-  const padding = { top: useHeaderReach(), bottom: useHereSheetReach() };
+  const listOpenness = useSharedValue(0);
+  const sheetReach = useHereSheetReach();
+  const padding = useMapPadding(selectedId !== null);
   const { centre, zoom } = viewport ?? initialCamera;
 
   const select = useCallback(
@@ -66,8 +70,9 @@ export function MapScreen(): ReactNode {
             />
           )}
         </maps.Map>
+        <MapCover listOpenness={listOpenness} />
         <MapHeader filters={filters} onFilter={setFilters} onTurnOnLocation={findMe} />
-        <MapButtons bottom={padding.bottom} cardTop={cardTop} onLocate={findMe} onCreate={create} />
+        <MapButtons bottom={sheetReach} cardTop={cardTop} onLocate={findMe} onCreate={create} />
         {selectedId ? (
           <PreviewSheet top={cardTop} onClose={deselect}>
             <EventPreview key={selectedId} eventId={selectedId} />
@@ -76,6 +81,7 @@ export function MapScreen(): ReactNode {
           <EventsHere
             here={whatIsHere(content, viewport?.bounds)}
             query={query}
+            openness={listOpenness}
             onClearFilters={isFiltering(filters) ? () => setFilters(NO_FILTERS) : null}
             onCreate={create}
             onZoomTo={fit}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   type ReactNode,
   useEffect,
@@ -29,6 +30,7 @@ function SizedMap(props: SizedMapProps): ReactNode {
   const { onSettle, onPress, children } = props;
   const { scheme } = useTheme();
   const reducesMotion = useReducedMotion();
+  const isFocused = useIsFocused();
   const map = useRef<MapView>(null);
   const [initialRegion] = useState(() => toRegion(destination ?? initialCamera, width));
   const [isReady, setIsReady] = useState(false);
@@ -37,7 +39,10 @@ function SizedMap(props: SizedMapProps): ReactNode {
     map.current?.animateToRegion(toRegion(camera, width), reducesMotion ? 0 : motionMs.camera),
   );
   useEffect(() => {
-    if (isReady && destination) glideTo(destination);
+    if (!isReady || !destination) return;
+    // Android runs a command before the props that came with it, and new padding stops a glide.
+    const frame = requestAnimationFrame(() => glideTo(destination));
+    return () => cancelAnimationFrame(frame);
   }, [isReady, destination]);
 
   function start(): void {
@@ -46,6 +51,9 @@ function SizedMap(props: SizedMapProps): ReactNode {
     // A provider may not report its first region, so a square around it stands in until one does.
     onSettle(toViewport({ ...initialRegion, latitudeDelta: initialRegion.longitudeDelta }, width));
   }
+
+  // Android never draws markers on a map that left the screen before it was ready.
+  if (!isReady && !isFocused) return null;
 
   return (
     <MapView

@@ -2,6 +2,7 @@ import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { Bounds, MapContent } from '@hereabouts/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import type { SharedValue } from 'react-native-reanimated';
 import { EmptyState } from '../../components/empty-state';
 import { Loaded } from '../../components/loaded';
 import { useTabBarReach } from '../../components/screen';
@@ -14,6 +15,7 @@ import { HereSheet, type Summary } from './here-sheet';
 interface Props {
   here: Here;
   query: UseQueryResult<MapContent>;
+  openness: SharedValue<number>;
   /** Null when no filter is on. */
   onClearFilters: (() => void) | null;
   onCreate: () => void;
@@ -21,7 +23,8 @@ interface Props {
 }
 
 /** The viewport's events as a list, which is also how a screen reader reaches them. */
-export function EventsHere({ here, query, onClearFilters, onCreate, onZoomTo }: Props): ReactNode {
+export function EventsHere(props: Props): ReactNode {
+  const { here, query, openness, onClearFilters, onCreate, onZoomTo } = props;
   const isOnline = useIsOnline();
   const tabBarReach = useTabBarReach();
   const invitation = onClearFilters
@@ -50,7 +53,7 @@ export function EventsHere({ here, query, onClearFilters, onCreate, onZoomTo }: 
   const summary = summarize();
 
   return (
-    <HereSheet {...summary}>
+    <HereSheet {...summary} openness={openness}>
       {here.count > 0 ? (
         <HereList here={here} onZoomTo={onZoomTo} />
       ) : (

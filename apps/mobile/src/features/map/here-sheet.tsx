@@ -1,8 +1,7 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
+import { type SharedValue, useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { TextButton } from '../../components/button';
 import { Icon } from '../../components/icon';
@@ -14,7 +13,6 @@ import { useAndroidBack } from '../../core/use-android-back';
 import { useHeaderReach } from './map-header';
 
 const HEADER_HEIGHT = 60;
-const MAP_LEFT_SHOWING = 64;
 const MAX_TITLE_SCALE = 1.4;
 
 /** How far the collapsed sheet reaches up from the bottom of the screen. */
@@ -27,21 +25,23 @@ export interface Summary {
   action?: { label: string; onPress: () => void };
 }
 
+interface Props extends Summary {
+  /** Is kept at 0 while the sheet is one line, and at 1 once it is open. */
+  openness: SharedValue<number>;
+  children: ReactNode;
+}
+
 /** One line above the tabs, which opens into `children` only when it is pulled or tapped. */
-export function HereSheet({
-  title,
-  action,
-  children,
-}: Summary & { children: ReactNode }): ReactNode {
+export function HereSheet({ title, action, openness, children }: Props): ReactNode {
   const styles = useStyles();
-  const topInset = useHeaderReach() + MAP_LEFT_SHOWING;
+  const topInset = useHeaderReach() + space.sm;
   const reach = useHereSheetReach();
   const snapPoints = useMemo(() => [reach, '100%'], [reach]);
   const [isOpen, setIsOpen] = useState(false);
   const [isLifted, setIsLifted] = useState(false);
-  const openness = useSharedValue(0);
 
-  useAndroidBack(useIsFocused() && isOpen, () => setIsOpen(false));
+  useAndroidBack(isOpen, () => setIsOpen(false));
+  useEffect(() => () => openness.set(0), [openness]);
   useAnimatedReaction(
     () => openness.get() > 0.02,
     (lifted, before) => {

@@ -1,5 +1,4 @@
 import type { Place, Point } from '@hereabouts/contract';
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -41,7 +40,7 @@ export function MapSearch({ near, isSearching, onSearchingChange, onChoose }: Pr
     onSearchingChange(false);
     setText('');
   }
-  useAndroidBack(useIsFocused() && isSearching, close);
+  useAndroidBack(isSearching, close);
 
   return (
     <View style={[styles.layer, isSearching && styles.page, { paddingTop }]}>

@@ -1,11 +1,13 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { type SharedValue, withTiming } from 'react-native-reanimated';
 import { useTabBarReach } from '../../components/screen';
 import { motionMs, radius, space, themedStyles } from '../../core/theme';
 import { useAndroidBack } from '../../core/use-android-back';
+
+/** The map's logo, which its maker's terms keep in sight, lies between the card and the tabs. */
+const LOGO_ROOM = 32;
 
 interface Props {
   /** Is kept at the card's top edge, and sinks off the screen when the card is gone. */
@@ -19,7 +21,7 @@ export function PreviewSheet({ top, onClose, children }: Props): ReactNode {
   const styles = useStyles();
   const { height } = useWindowDimensions();
 
-  useAndroidBack(useIsFocused(), onClose);
+  useAndroidBack(true, onClose);
   useEffect(() => () => top.set(withTiming(height, { duration: motionMs.slow })), [top, height]);
 
   return (
@@ -27,7 +29,7 @@ export function PreviewSheet({ top, onClose, children }: Props): ReactNode {
       accessible={false}
       detached
       enablePanDownToClose
-      bottomInset={useTabBarReach() + space.sm}
+      bottomInset={useTabBarReach() + LOGO_ROOM}
       animatedPosition={top}
       handleComponent={null}
       backgroundComponent={null}
