@@ -1,7 +1,8 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
 import { space } from '../core/theme';
+import { useOnTabReselected } from '../core/use-on-tab-reselected';
 import { useBottomClearance } from './screen';
 import { type Refresh, Scroll, usePullToRefresh } from './scroll';
 
@@ -19,10 +20,13 @@ function Gap(): ReactNode {
 export function List<Item>({ empty, onRefresh, ...rest }: Props<Item>): ReactNode {
   const refreshControl = usePullToRefresh(onRefresh);
   const paddingBottom = useBottomClearance() + space.gutter;
+  const list = useRef<FlashListRef<Item>>(null);
+  useOnTabReselected(() => list.current?.scrollToTop({ animated: true }));
   if (!rest.data?.length) return <Scroll onRefresh={onRefresh}>{empty}</Scroll>;
 
   return (
     <FlashList
+      ref={list}
       ItemSeparatorComponent={Gap}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"

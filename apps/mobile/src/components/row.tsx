@@ -61,7 +61,7 @@ export function SwitchRow({ value, disabled, onChange, ...words }: SwitchRowProp
   const { colors } = useTheme();
   const control = (
     <Switch
-      aria-label={words.title}
+      accessibilityLabel={words.title}
       value={value}
       disabled={disabled}
       onValueChange={onChange}

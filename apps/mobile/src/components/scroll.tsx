@@ -1,8 +1,12 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { RefreshControl, type RefreshControlProps, type ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useIsOnline } from '../core/online';
 import { space, useTheme } from '../core/theme';
+import { useOnTabReselected } from '../core/use-on-tab-reselected';
 import { useBottomClearance } from './screen';
 
 // Room for the screen's footer, and for the line under the field that says what is wrong.
@@ -37,9 +41,12 @@ export function usePullToRefresh(
 export function Scroll(props: ScrollViewProps & { onRefresh?: Refresh }): ReactNode {
   const { onRefresh, contentContainerStyle, ...rest } = props;
   const paddingBottom = useBottomClearance() + space.gutter;
+  const scroll = useRef<KeyboardAwareScrollViewRef>(null);
+  useOnTabReselected(() => scroll.current?.scrollTo({ y: 0 }));
 
   return (
     <KeyboardAwareScrollView
+      ref={scroll}
       bottomOffset={SPACE_ABOVE_KEYBOARD}
       keyboardShouldPersistTaps="handled"
       refreshControl={usePullToRefresh(onRefresh)}

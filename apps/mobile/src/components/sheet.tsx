@@ -6,12 +6,14 @@ import BottomSheet, {
 import { Portal } from '@gorhom/portal';
 import { type ReactNode, useEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useOnLinkOpened } from '../core/links';
 import { motionMs, radius, space, themedStyles } from '../core/theme';
 import { useAndroidBack } from '../core/use-android-back';
+import { useCoverScreens } from './sheet-host';
 import { Text } from './text';
+import { useKeyboardLift } from './use-keyboard-lift';
 
 const DRAG_SLACK: [number, number] = [-8, 8];
 
@@ -39,20 +41,21 @@ interface Props {
 export function Sheet({ title, tall, onClose, children }: Props): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
-  const paddingBottom = (keyboardHeight > 0 ? 0 : bottom) + space.gutter;
+  // The content grows by the keyboard. A frame that shrank below its content would strand the sheet.
+  const paddingBottom = Math.max(useKeyboardLift(), bottom) + space.gutter;
 
+  useCoverScreens();
   useAndroidBack(true, onClose);
+  useOnLinkOpened(onClose);
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Portal>
       <Animated.View
         role="dialog"
-        aria-modal
         onAccessibilityEscape={onClose}
         exiting={FadeOut.duration(motionMs.quick)}
-        style={[StyleSheet.absoluteFill, { bottom: keyboardHeight }]}
+        style={StyleSheet.absoluteFill}
       >
         <BottomSheet
           // Otherwise iOS reads the whole sheet as one element and hides what is in it.
@@ -70,7 +73,7 @@ export function Sheet({ title, tall, onClose, children }: Props): ReactNode {
           onClose={onClose}
         >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View style={[styles.content, { paddingBottom }]}>
+            <View testID="sheet-content" style={[styles.content, { paddingBottom }]}>
               {title && <Text variant="heading">{title}</Text>}
               {children}
             </View>

@@ -1,5 +1,5 @@
 import { appPaths } from '@hereabouts/contract';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { create } from 'zustand';
 import { goTo, goToTab } from './navigate';
 
@@ -9,6 +9,11 @@ const usePendingLink = create<{ path: string | null }>(() => ({ path: null }));
 /** Opens one of the contract's `appPaths`. Any other path is ignored. */
 export function openPath(path: string): void {
   usePendingLink.setState({ path });
+}
+
+export function useOnLinkOpened(handle: () => void): void {
+  const onOpened = useEffectEvent(handle);
+  useEffect(() => usePendingLink.subscribe(({ path }) => path && onOpened()), []);
 }
 
 function follow(path: string): void {

@@ -33,7 +33,6 @@ export function MemberStack(): ReactNode {
         <Stack.Screen name="Event" component={EventScreen} />
         <Stack.Screen name="Requests" component={RequestsScreen} />
         <Stack.Screen name="Guests" component={GuestsScreen} />
-        <Stack.Screen name="EditEvent" component={EditEventScreen} />
         <Stack.Screen name="Chat" component={ChatScreen} />
         <Stack.Screen name="Member" component={MemberScreen} />
         <Stack.Screen name="EditProfile" component={EditProfileScreen} />
@@ -47,11 +46,15 @@ export function MemberStack(): ReactNode {
         <Stack.Screen name="Verification" component={VerificationScreen} />
         <Stack.Screen name="Moderation" component={ModerationScreen} />
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-        <Stack.Screen
-          name="PhotoViewer"
-          component={PhotoViewerScreen}
-          options={{ animation: 'fade' }}
-        />
+        {/* From iOS 26 a drag to the right goes back from anywhere. Here it moves a map or a photo. */}
+        <Stack.Group screenOptions={{ fullScreenGestureEnabled: false }}>
+          <Stack.Screen name="EditEvent" component={EditEventScreen} />
+          <Stack.Screen
+            name="PhotoViewer"
+            component={PhotoViewerScreen}
+            options={{ animation: 'fade' }}
+          />
+        </Stack.Group>
         {/* These only look like modals: iOS would draw a real one over our sheets and toasts. */}
         <Stack.Group screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}>
           <Stack.Screen name="CreateEvent" component={CreateEventScreen} />

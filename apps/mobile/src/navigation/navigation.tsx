@@ -1,8 +1,8 @@
-import { PortalProvider } from '@gorhom/portal';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { type ReactNode, useEffect, useState } from 'react';
 import { dismissPrompt, PromptHost } from '../components/prompts';
+import { SheetHost } from '../components/sheet-host';
 import { ToastHost } from '../components/toast-host';
 import { useFollowLinks } from '../core/links';
 import { navigationRef } from '../core/navigate';
@@ -69,10 +69,10 @@ export function Navigation({ stage }: { stage: keyof typeof STACKS }): ReactNode
         hideSplash();
       }}
     >
-      <PortalProvider>
+      <SheetHost>
         {STACKS[stage]}
         <PromptHost />
-      </PortalProvider>
+      </SheetHost>
       <ToastHost />
     </NavigationContainer>
   );

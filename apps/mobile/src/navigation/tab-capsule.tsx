@@ -29,7 +29,11 @@ export function TabCapsule({ state, navigation, badges }: Props): ReactNode {
             aria-selected={isOpen}
             aria-label={badges[name] > 0 ? `${name}, ${badges[name]} new` : name}
             style={styles.tab}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => {
+              const target = state.routes[index]?.key;
+              navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+              navigation.navigate(name);
+            }}
           >
             <Icon
               name={isOpen ? icon : `${icon}-outline`}
