@@ -2,7 +2,7 @@ import { CHICAGO } from '@hereabouts/dev/protocol';
 import { queryClient } from '@hereabouts/mobile/src/core/queries';
 import { screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
-import { setUpPhone, tap } from '../support';
+import { openTab, setUpPhone, tap } from '../support';
 
 const { world, phone } = setUpPhone();
 
@@ -138,4 +138,36 @@ test('a block also removes the saved pins of areas that are off screen', async (
   phone.setAirplaneMode(true);
   phone.outside.maps.drag(CHICAGO.centre);
   expect(screen.queryByLabelText(CHESS_PIN)).toBeNull();
+});
+
+test('a block while another tab is open removes the saved pins of the last area', async () => {
+  const { host, viewer } = await launchWithChessOnMap();
+  await openTab('Plans');
+
+  await host.block(viewer);
+
+  await waitFor(async () => expect(await phone.everythingStored()).not.toContain('Chess'));
+});
+
+test('a removal that the phone missed takes a private event’s saved pin too', async () => {
+  const { host, viewer } = await launchWithChessOnMap();
+  const event = await host.createEvent({
+    title: 'Poetry',
+    location: BERLIN,
+    visibility: 'private',
+  });
+  await viewer.join(event);
+  await host.approve(event, viewer);
+  await phone.launchAs(viewer);
+  await screen.findByLabelText(CHESS_PIN);
+  phone.outside.maps.drag(BERLIN);
+  await screen.findByLabelText(`${POETRY_PIN}, going`);
+  phone.outside.maps.drag(CHICAGO.centre);
+  await nothingIsLoading();
+
+  phone.setAirplaneMode(true);
+  await host.remove(event, viewer);
+  phone.setAirplaneMode(false);
+
+  await waitFor(async () => expect(await phone.everythingStored()).not.toContain('Poetry'));
 });

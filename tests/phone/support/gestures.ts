@@ -34,3 +34,13 @@ export async function openTab(name) {
     },
   });
 }
+
+/** From any tab to Welcome. */
+export async function signOut() {
+  await openTab('Profile');
+  await tap('Settings');
+  await tap(/^Sign out/);
+  await screen.findByText('Sign out?');
+  await tap('Sign out');
+  await screen.findByText('Continue with email');
+}

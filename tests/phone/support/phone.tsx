@@ -71,6 +71,11 @@ export class Phone {
     return waitFor(() => expect(useConnection.getState().link).toBe('up'));
   }
 
+  /** All of the phone's storage, as one text. */
+  async everythingStored() {
+    return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  }
+
   setAirplaneMode(isOn) {
     this.isConnected = !isOn;
     if (isOn) this.link.cut();

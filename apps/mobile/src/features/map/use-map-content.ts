@@ -3,7 +3,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useLayoutEffect, useMemo } from 'react';
 import { useEventUpdates } from '../../core/events';
-import { tell, useIsLive, useServerEvent } from '../../core/live';
+import { useOnForget } from '../../core/forget';
+import { tell, useIsLive } from '../../core/live';
 import { createSavedMemberStore } from '../../core/member-stores';
 import { queryFor, refresh } from '../../core/queries';
 import { useNow } from '../../core/use-now';
@@ -54,7 +55,7 @@ interface MapContentState {
 /** The pins and cells to show, which stay while the next area loads. */
 export function useMapContent(area: Area | null, filters: Filters): MapContentState {
   const query = useAreaQuery(area, filters);
-  const reply = query.data;
+  const { data: reply, dataUpdatedAt, isEnabled: isShown } = query;
   const { events, cells } = useKnownContent();
   const now = useNow();
 
@@ -64,10 +65,10 @@ export function useMapContent(area: Area | null, filters: Filters): MapContentSt
     useKnownContent.setState((known) =>
       mergeReply(known, reply, (event) => contains(area.bounds, event.location) && passes(event)),
     );
-  }, [reply, area, filters]);
+  }, [reply, dataUpdatedAt, area, filters]);
 
-  // The area on screen is fetched again by itself. What is known of others may be out of bounds.
-  useServerEvent('visibility:update', () => useKnownContent.setState(reply ?? NOTHING));
+  // Only an area that is on screen is fetched again at once, so only its pins may stay until then.
+  useOnForget(() => useKnownContent.setState(isShown && reply ? reply : NOTHING));
 
   const content = useMemo(
     () => ({ events: events.filter(passing(filters, now)), cells }),
