@@ -1,4 +1,5 @@
 import type { Outside } from '@hereabouts/mobile/src/core/outside';
+import { STORAGE_KEYS } from '../protocol';
 import { createStandInBilling } from './billing';
 import { createStandInKeptPhotos } from './kept-photos';
 import { standInLocation } from './location';
@@ -6,7 +7,7 @@ import { createStandInNotifications } from './notifications';
 import { createStandInPush } from './push';
 import { createStandInSelfieCamera } from './selfie-camera';
 import { createStandInSocialSignIn } from './social-sign-in';
-import { standInTokenStore } from './token-store';
+import { createStandInTokenStore } from './token-store';
 
 /** The stand-ins that need no browser, and so serve the preview and the phone tests alike. */
 export function createStandIns(
@@ -14,7 +15,8 @@ export function createStandIns(
 ): Omit<Outside, 'system' | 'photos' | 'maps' | 'datePicker'> {
   return {
     serverUrl,
-    tokenStore: standInTokenStore,
+    tokenStore: createStandInTokenStore(STORAGE_KEYS.token),
+    unrevokedTokenStore: createStandInTokenStore('stand-in-unrevoked-tokens'),
     location: standInLocation,
     keptPhotos: createStandInKeptPhotos(),
     selfieCamera: createStandInSelfieCamera(),

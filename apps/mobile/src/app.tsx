@@ -12,6 +12,7 @@ import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { CrashBoundary } from './components/crash-boundary';
 import { openPath } from './core/links';
 import { watchConnection } from './core/online';
 import { handIn, type Outside, outside } from './core/outside';
@@ -55,8 +56,10 @@ function App(): ReactNode {
           <QueryClientProvider client={queryClient}>
             <ThemeContext value={theme}>
               <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
-              {/* The key drops every screen and sheet of one stage before the next begins. */}
-              {isReady && <Navigation key={stage} stage={stage} />}
+              <CrashBoundary>
+                {/* The key drops every screen and sheet of one stage before the next begins. */}
+                {isReady && <Navigation key={stage} stage={stage} />}
+              </CrashBoundary>
             </ThemeContext>
           </QueryClientProvider>
         </KeyboardProvider>

@@ -1,8 +1,7 @@
 import { api } from '@hereabouts/contract';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { sendSelfie } from '../../support/safety';
-import { fill, openTab, setUpPhone, tap, waitUntilGone } from '../support';
+import { fill, openTab, setUpPhone, signOut, tap, waitUntilGone } from '../support';
 
 const { world, phone } = setUpPhone();
 let sam;
@@ -25,10 +24,6 @@ async function saveProfile() {
 
 async function flip(label, value) {
   fireEvent(await screen.findByLabelText(label), 'valueChange', value);
-}
-
-async function everythingStored() {
-  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 }
 
 test('the name, bio, gender and interests can be edited', async () => {
@@ -123,15 +118,10 @@ test('signing out wipes what the phone had saved', async () => {
   await world.member({ displayName: 'Maya' });
   await phone.launchAs(sam);
   await openTab('People');
-  await waitFor(async () => expect(await everythingStored()).toContain('Maya'));
+  await waitFor(async () => expect(await phone.everythingStored()).toContain('Maya'));
 
-  await openTab('Profile');
-  await tap('Settings');
-  await tap(/^Sign out/);
-  await screen.findByText('Sign out?');
-  await tap('Sign out');
+  await signOut();
 
-  await screen.findByText('Continue with email');
-  await waitFor(async () => expect(await everythingStored()).not.toMatch(/Maya|Samira/));
-  expect(await everythingStored()).not.toContain(sam.token);
+  await waitFor(async () => expect(await phone.everythingStored()).not.toMatch(/Maya|Samira/));
+  await waitFor(async () => expect(await phone.everythingStored()).not.toContain(sam.token));
 });

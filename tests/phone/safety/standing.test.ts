@@ -1,5 +1,4 @@
 import { api, appPaths } from '@hereabouts/contract';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   liftSuspension,
@@ -171,8 +170,5 @@ test('deleting the account says so, and leaves nothing of it on the phone', asyn
 
   expect(await screen.findByText('Your account is deleted')).toBeOnTheScreen();
   expect(await phone.outside.tokenStore.read()).toBeNull();
-  await waitFor(async () => {
-    const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-    expect(JSON.stringify(stored)).not.toContain(member.email);
-  });
+  await waitFor(async () => expect(await phone.everythingStored()).not.toContain(member.email));
 });

@@ -1,6 +1,7 @@
 import {
   api,
   type ErrorBody,
+  errorKinds,
   type PhotoPurpose,
   type ReplyOf,
   type RequestArgs,
@@ -21,8 +22,7 @@ export function bearerHeaders(token: string | null): Record<string, string> {
   return token ? { Authorization: `Bearer ${token}` } : {};
 }
 
-async function send<Reply>(request: AxiosRequestConfig): Promise<Reply> {
-  const { token } = useSession.getState();
+async function sendAs<Reply>(token: string | null, request: AxiosRequestConfig): Promise<Reply> {
   try {
     const { data } = await axios.request<Reply>({
       baseURL: outside().serverUrl,
@@ -41,9 +41,27 @@ async function send<Reply>(request: AxiosRequestConfig): Promise<Reply> {
   }
 }
 
+async function send<Reply>(request: AxiosRequestConfig): Promise<Reply> {
+  const { token } = useSession.getState();
+  const reply = await sendAs<Reply>(token, request);
+  // A reply that outlives its session would be cached for whoever signs in next.
+  if (token && token !== useSession.getState().token) {
+    throw refusal({ code: 'signed_out', message: errorKinds.signed_out.message });
+  }
+  return reply;
+}
+
 /** Calls a route of the contract. It rejects with a `Failure`. */
 export function call<R extends Route>(route: R, ...[request]: RequestArgs<R>): Promise<ReplyOf<R>> {
   return send(toHttpRequest(route, request));
+}
+
+/** For the calls that end a session, which must go through though the app has let go of it. */
+export function callAs(
+  token: string | null,
+  route: typeof api.signOut | typeof api.deleteMe,
+): Promise<void> {
+  return sendAs(token, toHttpRequest(route));
 }
 
 export async function uploadPhoto(

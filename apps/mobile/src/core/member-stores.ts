@@ -1,6 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create, type Mutate, type StoreApi, type UseBoundStore } from 'zustand';
 import { createJSONStorage, persist, type PersistOptions } from 'zustand/middleware';
+import { storage } from './storage';
 
 // Stores that hold one member's data. The session loads and wipes them all together.
 
@@ -24,7 +24,7 @@ export function createSavedMemberStore<State>(
   const store = create<State>()(
     persist(() => initial, {
       ...options,
-      storage: createJSONStorage(() => AsyncStorage),
+      storage: createJSONStorage(() => storage),
       skipHydration: true,
       merge: (saved) => Object.assign({}, initial, saved),
     }),
@@ -39,9 +39,10 @@ export async function wipeMemberStores(): Promise<void> {
 
 /** What another member left behind, such as an outbox after a 401, is wiped and never loaded. */
 export async function loadMemberStores(userId: string): Promise<void> {
-  if ((await AsyncStorage.getItem(OWNER_KEY)) !== userId) {
+  if ((await storage.getItem(OWNER_KEY)) === userId) {
+    await Promise.all(stores.map((store) => store.load()));
+  } else {
     await wipeMemberStores();
-    await AsyncStorage.setItem(OWNER_KEY, userId);
+    await storage.setItem(OWNER_KEY, userId);
   }
-  await Promise.all(stores.map((store) => store.load()));
 }

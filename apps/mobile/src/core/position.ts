@@ -52,7 +52,9 @@ export async function locate(): Promise<void> {
     return;
   }
 
-  const lastKnown = usePosition.getState().point ? null : await location.lastKnown();
+  const lastKnown = usePosition.getState().point
+    ? null
+    : await location.lastKnown().catch(() => null);
   if (lastKnown) void arriveAt(lastKnown);
 
   const point = (await findFix()) ?? usePosition.getState().point;

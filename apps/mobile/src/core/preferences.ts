@@ -1,7 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import type { AppearanceChoice } from '../device/system';
+import { storage } from './storage';
 
 interface Preferences {
   appearance: AppearanceChoice;
@@ -11,6 +11,6 @@ interface Preferences {
 export const usePreferences = create<Preferences>()(
   persist((): Preferences => ({ appearance: 'system' }), {
     name: 'preferences',
-    storage: createJSONStorage(() => AsyncStorage),
+    storage: createJSONStorage(() => storage),
   }),
 );

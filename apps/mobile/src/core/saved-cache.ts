@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import {
   type PersistQueryClientOptions,
@@ -7,6 +6,7 @@ import {
 } from '@tanstack/react-query-persist-client';
 import { serializeWithinBudget } from './cache-budget';
 import { CACHE_LIFE_MS, queryClient } from './queries';
+import { storage } from './storage';
 
 /** Raise this when a reply changes shape. The saved cache is then dropped and fetched anew. */
 const CACHE_FORMAT = '1';
@@ -14,7 +14,7 @@ const CACHE_FORMAT = '1';
 const options: PersistQueryClientOptions = {
   queryClient,
   persister: createAsyncStoragePersister({
-    storage: AsyncStorage,
+    storage,
     key: 'cache',
     serialize: serializeWithinBudget,
   }),

@@ -1,25 +1,27 @@
 import { api, type Me, meSchema, type SignedIn } from '@hereabouts/contract';
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { forgetShownPhotos } from './photo-cache';
-import { call } from './http';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { call, callAs } from './http';
 import { loadMemberStores, wipeMemberStores } from './member-stores';
 import { outside } from './outside';
+import { forgetShownPhotos } from './photo-cache';
 import { queryClient } from './queries';
+import { keepRevoking, revoke } from './revocation';
 import { keepCacheSaved, restoreCache, wipeCache } from './saved-cache';
 import { GUEST, useSession } from './session-state';
+import { storage } from './storage';
 import { hideToast } from './toast';
 
 const ME_KEY = 'me';
 
 /** Takes the server's latest word on the signed-in member. The first one opens their saved data. */
 export async function setMe(me: Me): Promise<void> {
-  const { token, me: before } = useSession.getState();
-  // A reply can outlive the session that asked for it.
-  if (!token || (before && before.id !== me.id)) return;
-
+  const before = useSession.getState().me;
   if (!before) await loadMemberStores(me.id);
-  useSession.setState({ stage: 'member', me });
-  await AsyncStorage.setItem(ME_KEY, JSON.stringify(me));
+  if (!useSession.getState().token) return;
+
+  // An unchanged profile keeps its identity, so a catch-up draws no screen again.
+  useSession.setState({ stage: 'member', me: replaceEqualDeep(before, me) });
+  await storage.setItem(ME_KEY, JSON.stringify(me));
 }
 
 /** Keeps the last known profile when the server gives none. */
@@ -36,19 +38,37 @@ export async function startSession({ token, user }: SignedIn): Promise<void> {
 
 /** Drafts and the outbox are spared here, so that they resume when a 401 is followed by a sign-in. */
 async function forgetSession(): Promise<void> {
-  await Promise.all([
+  await Promise.allSettled([
     outside().tokenStore.clear(),
-    AsyncStorage.removeItem(ME_KEY),
+    storage.removeItem(ME_KEY),
     wipeCache(),
     forgetShownPhotos(),
   ]);
 }
 
-/** Works offline too: the phone forgets the account whether or not the server hears of it. */
-export async function signOut(): Promise<void> {
-  call(api.signOut).catch(() => undefined);
+async function forgetMember(): Promise<void> {
   useSession.setState(GUEST);
   await wipeMemberStores();
+  outside().keptPhotos.keepOnly([]);
+}
+
+/** Works offline too: the phone forgets the account at once, and tells the server when it can. */
+export async function signOut(): Promise<void> {
+  const { token } = useSession.getState();
+  if (token) void revoke(token);
+  await forgetMember();
+}
+
+export async function deleteAccount(): Promise<void> {
+  await callAs(useSession.getState().token, api.deleteMe);
+  await forgetMember();
+}
+
+function readSavedMe(): Promise<Me | null> {
+  return storage
+    .getItem(ME_KEY)
+    .then((saved) => meSchema.parse(JSON.parse(saved ?? 'null')))
+    .catch(() => null);
 }
 
 async function restoreSession(): Promise<void> {
@@ -61,14 +81,15 @@ async function restoreSession(): Promise<void> {
 
   useSession.setState({ token });
   await restoreCache();
-  const saved = meSchema.safeParse(JSON.parse((await AsyncStorage.getItem(ME_KEY)) ?? 'null'));
-  await (saved.success ? setMe(saved.data) : refreshMe());
+  const savedMe = await readSavedMe();
+  await (savedMe ? setMe(savedMe) : refreshMe());
   if (useSession.getState().stage === 'restoring') useSession.setState({ stage: 'onboarding' });
 }
 
 /** Picks up where the last run left off. The returned function lets go of what is in memory. */
 export function runSession(): () => void {
   const stopSaving = keepCacheSaved();
+  const stopRevoking = keepRevoking();
   const stopWatching = useSession.subscribe((now, before) => {
     // What was being said to one account must not be left on screen for the next.
     if (now.stage !== before.stage) hideToast();
@@ -78,6 +99,7 @@ export function runSession(): () => void {
 
   return () => {
     stopWatching();
+    stopRevoking();
     stopSaving();
     hideToast();
     queryClient.clear();

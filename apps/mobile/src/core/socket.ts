@@ -15,9 +15,11 @@ import { heedRefusal } from './session-state';
 
 export const CALL_TIMEOUT_MS = 15_000;
 const RETRY_AFTER_REFUSAL_MS = 3000;
+const BETWEEN_DOUBTS_MS = 2 * CALL_TIMEOUT_MS;
 
 const listeners = new Set<(name: string, payload: unknown) => void>();
 let current: Socket | null = null;
+let doubtedAt = 0;
 
 /**
  * Connects until the returned function is called. Each session gets a socket of its own, so
@@ -34,6 +36,7 @@ export function openSocket(token: string): () => void {
   });
   let retry: ReturnType<typeof setTimeout> | undefined;
   current = socket;
+  doubtedAt = 0;
 
   socket.onAny((name: string, payload: unknown) => {
     for (const listener of listeners) listener(name, payload);
@@ -72,7 +75,10 @@ export function openSocket(token: string): () => void {
 
 /** A dead link can look connected for 45 s. Connecting anew finds out at once. */
 export function doubtLink(): void {
-  if (current?.connected) current.io.engine.close();
+  // Each connect fetches everything again, so a call that keeps failing would never let it rest.
+  if (!current?.connected || Date.now() - doubtedAt < BETWEEN_DOUBTS_MS) return;
+  doubtedAt = Date.now();
+  current.io.engine.close();
 }
 
 /** Sends a socket event and waits for its ack. Nothing is buffered while disconnected. */

@@ -14,6 +14,8 @@ import type { TokenStore } from './token-store';
 /** One small interface for each thing that the phone or a vendor does for the app. */
 export interface Device {
   tokenStore: TokenStore;
+  /** For the tokens of sign-outs that the server has not heard of yet. */
+  unrevokedTokenStore: TokenStore;
   system: System;
   location: Location;
   maps: Maps;

@@ -5,6 +5,7 @@ import { Scroll } from '../components/scroll';
 import { Steps } from '../components/steps';
 import { goTo } from '../core/navigate';
 import { signOut } from '../core/session';
+import { useAwaitAdmission } from '../features/account/use-await-admission';
 import { AboutStep } from '../features/onboarding/about-step';
 import { InterestsStep } from '../features/onboarding/interests-step';
 import { LocationStep } from '../features/onboarding/location-step';
@@ -13,6 +14,7 @@ import { useOnboarding } from '../features/onboarding/use-onboarding';
 
 export function OnboardingScreen(): ReactNode {
   const { form, steps } = useOnboarding();
+  useAwaitAdmission();
 
   function offerWaysOut(): void {
     void showMenu([

@@ -9,10 +9,10 @@ import { Scroll } from '../components/scroll';
 import { goTo } from '../core/navigate';
 import { refreshMe, signOut } from '../core/session';
 import { ContactRow } from '../features/account/contact-row';
-import { useLiftedSuspension } from '../features/account/use-lifted-suspension';
+import { useAwaitAdmission } from '../features/account/use-await-admission';
 
 export function SuspendedScreen(): ReactNode {
-  useLiftedSuspension();
+  useAwaitAdmission();
 
   const footer = (
     <>

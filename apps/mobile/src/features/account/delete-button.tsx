@@ -1,22 +1,17 @@
-import { api } from '@hereabouts/contract';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/button';
 import { confirm } from '../../components/prompts';
-import { call } from '../../core/http';
 import { useIsOnline } from '../../core/online';
-import { signOut } from '../../core/session';
+import { deleteAccount } from '../../core/session';
 import { showDone } from '../../core/toast';
-
-async function deleteAccount(): Promise<void> {
-  await call(api.deleteMe);
-  await signOut();
-  showDone('Your account is deleted');
-}
 
 export function DeleteButton(): ReactNode {
   const isOnline = useIsOnline();
-  const deletion = useMutation({ mutationFn: deleteAccount });
+  const deletion = useMutation({
+    mutationFn: deleteAccount,
+    onSuccess: () => showDone('Your account is deleted'),
+  });
 
   async function askToDelete(): Promise<void> {
     const isSure = await confirm({

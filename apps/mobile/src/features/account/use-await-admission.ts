@@ -4,8 +4,11 @@ import { refreshMe } from '../../core/session';
 
 const ASK_EVERY_MS = 60_000;
 
-/** A suspended member has no socket, so the app asks. Getting the profile opens the app again. */
-export function useLiftedSuspension(): void {
+/**
+ * Keeps asking for the profile, which opens the app when it comes. Outside the app no socket tells
+ * of a lifted suspension, or of a profile that could not be fetched at the start.
+ */
+export function useAwaitAdmission(): void {
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
 
