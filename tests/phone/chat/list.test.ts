@@ -1,3 +1,4 @@
+import { api } from '@hereabouts/contract';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { chatBetween, chatsOf, sendNumbered, threeInAChat } from '../../support/chat';
@@ -20,9 +21,9 @@ function tabBadge() {
   return screen.root.find(({ props }) => props.screenKey?.startsWith('Chats-')).props.badgeValue;
 }
 
-async function visitChatUntilSaved(text) {
+async function visitChatUntilSaved() {
   await room.openChat(phone, chat);
-  await room.waitUntilStored(text);
+  await room.waitUntilStored(api.getMessages.path);
   await tap('Back');
 }
 
@@ -55,8 +56,7 @@ test('reading clears the count and the tab’s badge', async () => {
 });
 
 test('reading offline counts once the phone is back', async () => {
-  await sendNumbered(leo, chat, 1, 2);
-  await visitChatUntilSaved('Message 1');
+  await visitChatUntilSaved();
   await maya.send(chat, 'Table is booked');
   await screen.findByText('Maya: Table is booked');
   phone.setAirplaneMode(true);
@@ -82,7 +82,7 @@ test('a chat shows its draft', async () => {
 
 test('the list and an opened chat are there after a cold start without a network', async () => {
   await sendNumbered(maya, chat, 1, 2);
-  await visitChatUntilSaved('Message 1');
+  await visitChatUntilSaved();
   phone.setAirplaneMode(true);
 
   await phone.launch();
@@ -95,7 +95,7 @@ test('the list and an opened chat are there after a cold start without a network
 
 test('a removal while the phone was off takes the chat out of its storage', async () => {
   await sendNumbered(maya, chat, 1, 2);
-  await visitChatUntilSaved('Message 1');
+  await visitChatUntilSaved();
   phone.setAirplaneMode(true);
   await maya.remove(event, leo);
   await phone.launch();

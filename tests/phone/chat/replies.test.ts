@@ -132,7 +132,7 @@ describe('with a question from Priya', () => {
   test('a phone that was offline loses a deleted original, though its chat stays closed', async () => {
     await maya.send(chat, { text: 'South', replyToId: question.id });
     await screen.findByLabelText(QUOTE);
-    await room.waitUntilStored(QUESTION);
+    await room.waitUntilStored('South');
     await tap('Back');
     phone.setAirplaneMode(true);
     await deleteMessage(priya, question);
