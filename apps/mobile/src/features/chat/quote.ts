@@ -1,6 +1,6 @@
 import type { Member, Message } from '@hereabouts/contract';
 
-export interface Original {
+interface Original {
   seq: number;
   sender: Member;
   text: string | null;
