@@ -7,13 +7,13 @@ import { OfflineBanner } from './banner';
 import { Text } from './text';
 
 export const CAPSULE_HEIGHT = 68;
-const IOS_TAB_BAR_HEIGHT = 56;
+// From iOS 26 the bar floats as high on an iPhone with a home button as on one without.
+const IOS_TAB_BAR_REACH = 90;
 
 /** How far the tab bar reaches up from the bottom of the screen. */
 export function useTabBarReach(): number {
   const { bottom } = useSafeAreaInsets();
-  const barHeight = Platform.OS === 'ios' ? IOS_TAB_BAR_HEIGHT : CAPSULE_HEIGHT;
-  return Math.max(bottom, space.md) + barHeight;
+  return Platform.OS === 'ios' ? IOS_TAB_BAR_REACH : Math.max(bottom, space.md) + CAPSULE_HEIGHT;
 }
 
 const BottomClearance = createContext(0);
