@@ -18,7 +18,7 @@ export const standInLocation: Location = {
   access: async () => usePretendLocation.getState().access,
   async requestAccess() {
     usePretendLocation.setState(({ access }) => ({
-      access: access === 'unasked' ? 'granted' : access,
+      access: access === 'denied' ? access : 'granted',
     }));
     return usePretendLocation.getState().access;
   },

@@ -56,6 +56,27 @@ describe('location', () => {
 
     expect(await location.access()).toBe(access);
   });
+
+  describe('asked for while it is switched off', () => {
+    beforeEach(() => {
+      Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+      Location.hasServicesEnabledAsync.mockResolvedValue(false);
+    });
+
+    test('is granted when the member accepts the system’s dialog', async () => {
+      Location.enableNetworkProviderAsync.mockImplementation(async () => {
+        Location.hasServicesEnabledAsync.mockResolvedValue(true);
+      });
+
+      expect(await location.requestAccess()).toBe('granted');
+    });
+
+    test('stays off when they decline it', async () => {
+      Location.enableNetworkProviderAsync.mockRejectedValue(new Error('Unsatisfied settings'));
+
+      expect(await location.requestAccess()).toBe('switched_off');
+    });
+  });
 });
 
 describe('picking a photo', () => {

@@ -54,7 +54,6 @@ test('the locate button comes back to the member', async () => {
 
 test.each([
   ['denied', { access: async () => 'denied' }],
-  ['switched off', { access: async () => 'switched_off' }],
   ['giving no fix', { lastKnown: async () => null, current: () => Promise.reject(new Error()) }],
 ])('with location %s, the map shows the profile’s city and links to Settings', async (_, fault) => {
   phone.outside.location = { ...phone.outside.location, ...fault };
@@ -67,6 +66,16 @@ test.each([
 
   await waitFor(() => expect(phone.outside.system.openSettings).toHaveBeenCalled());
   expect(mapCentre()).toEqual(city.location);
+});
+
+test('location that is switched off is turned on without a trip to Settings', async () => {
+  usePretendLocation.setState({ access: 'switched_off', point: EVANSTON });
+  await phone.launchAs(await world.member());
+
+  await tap('Turn on');
+
+  await waitFor(() => expect(mapCentre()).toEqual(EVANSTON));
+  expect(phone.outside.system.openSettings).not.toHaveBeenCalled();
 });
 
 test('on return from Settings with location on, the map goes to the member', async () => {

@@ -65,7 +65,7 @@ export async function locate(): Promise<void> {
 /** Shows the system's prompt while it still can be shown, and otherwise its Settings. */
 export async function turnOnLocation(): Promise<void> {
   const { location, system } = outside();
-  if ((await location.access()) !== 'unasked') return system.openSettings();
+  if ((await location.access()) === 'denied') return system.openSettings();
   await location.requestAccess();
   await locate();
 }

@@ -5,6 +5,7 @@ export type LocationAccess = 'granted' | 'unasked' | 'denied' | 'switched_off';
 
 export interface Location {
   access: () => Promise<LocationAccess>;
+  /** Asks for permission, and then to switch location on. */
   requestAccess: () => Promise<LocationAccess>;
   lastKnown: () => Promise<Point | null>;
   /** May never settle. */

@@ -1,6 +1,7 @@
 import type { Point } from '@hereabouts/contract';
 import {
   Accuracy,
+  enableNetworkProviderAsync,
   getCurrentPositionAsync,
   getForegroundPermissionsAsync,
   getLastKnownPositionAsync,
@@ -25,7 +26,15 @@ function toPoint({ coords }: LocationObject): Point {
 
 export const location: Location = {
   access: async () => toAccess(await getForegroundPermissionsAsync()),
-  requestAccess: async () => toAccess(await requestForegroundPermissionsAsync()),
+  async requestAccess() {
+    const permission = await requestForegroundPermissionsAsync();
+    const access = await toAccess(permission);
+    if (access !== 'switched_off') return access;
+
+    // Android's switch is not in the app's Settings. Its dialog rejects when the member declines.
+    await enableNetworkProviderAsync().catch(() => undefined);
+    return toAccess(permission);
+  },
   async lastKnown() {
     const fix = await getLastKnownPositionAsync({ maxAge: LAST_KNOWN_MAX_AGE_MS });
     return fix && toPoint(fix);

@@ -14,7 +14,7 @@ export function LocationBanner({ onTurnOn }: { onTurnOn: () => void }): ReactNod
       icon="location"
       message="Turn on location to see what’s near you"
       action={{
-        label: status === 'unasked' ? 'Turn on' : 'Settings',
+        label: status === 'unasked' || status === 'switched_off' ? 'Turn on' : 'Settings',
         onPress: status === 'no_fix' ? () => outside().system.openSettings() : onTurnOn,
       }}
       style={styles.banner}
