@@ -2,6 +2,7 @@ import { CHICAGO } from '@hereabouts/dev/protocol';
 import { queryClient } from '@hereabouts/mobile/src/core/queries';
 import { screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
+import { setTimeout } from 'node:timers/promises';
 import { openTab, setUpPhone, tap } from '../support';
 
 const { world, phone } = setUpPhone();
@@ -9,6 +10,7 @@ const { world, phone } = setUpPhone();
 const BERLIN = { latitude: 52.52, longitude: 13.405 };
 const CHESS_PIN = 'Chess, Food & Drink';
 const POETRY_PIN = 'Poetry, Food & Drink';
+const SLOW_ANSWER_MS = 500;
 
 function kmNorth(km) {
   return { ...CHICAGO.centre, latitude: CHICAGO.centre.latitude + km / 111 };
@@ -85,6 +87,19 @@ test('a late reply does not undo a newer one', async () => {
 
   await nothingIsLoading();
   expect(screen.getByLabelText(POETRY_PIN)).toBeOnTheScreen();
+});
+
+test('pins arrive though each slow answer is overtaken by another change', async () => {
+  const { host } = await launchWithChessOnMap();
+  const busy = await host.createEvent();
+  const answers = interceptViewports(async () => {
+    await host.updateEvent(busy, { title: `Take ${answers.mock.calls.length}` });
+    await setTimeout(SLOW_ANSWER_MS);
+  });
+
+  await host.createEvent({ title: 'Poetry', location: kmNorth(2) });
+
+  expect(await screen.findByLabelText(POETRY_PIN)).toBeOnTheScreen();
 });
 
 test('a viewport that fails to load offers Retry', async () => {

@@ -1,7 +1,15 @@
 import { api } from '@hereabouts/contract';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { sendSelfie } from '../../support/safety';
-import { fill, openTab, setUpPhone, signOut, tap, waitUntilGone } from '../support';
+import {
+  fill,
+  holdBackAnswerTo,
+  openTab,
+  setUpPhone,
+  signOut,
+  tap,
+  waitUntilGone,
+} from '../support';
 
 const { world, phone } = setUpPhone();
 let sam;
@@ -66,6 +74,29 @@ test('changing the main photo warns a member who has sent a selfie', async () =>
 
   expect(await screen.findByText('Change your main photo?')).toBeOnTheScreen();
   expect(await sam.call(api.getMe)).toMatchObject({ verification: 'pending' });
+});
+
+test('Save repeats a problem, whose field may be out of sight', async () => {
+  await openFromProfile('Edit profile');
+  await fill('Name', ' ');
+
+  await tap('Save');
+
+  expect(await screen.findByText('Not saved yet')).toBeOnTheScreen();
+});
+
+test('a late answer does not put an older profile back', async () => {
+  await phone.launchAs(sam);
+  await openTab('Profile');
+  const olderAnswer = holdBackAnswerTo(api.getMe.path);
+  await sam.updateMe({ displayName: 'Older' });
+  const deliverOlderAnswer = await olderAnswer;
+  await sam.updateMe({ displayName: 'Newer' });
+  await screen.findByText('Newer');
+
+  await deliverOlderAnswer();
+
+  expect(screen.getByText('Newer')).toBeOnTheScreen();
 });
 
 test('leaving with unsaved changes asks first', async () => {

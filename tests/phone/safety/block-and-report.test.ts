@@ -2,7 +2,7 @@ import { api, appPaths } from '@hereabouts/contract';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { eventWith } from '../../support/chat';
 import { casesFor } from '../../support/safety';
-import { fill, openTab, setUpPhone, tap, waitUntilGone } from '../support';
+import { fill, holdBackAnswerTo, openTab, setUpPhone, tap, waitUntilGone } from '../support';
 
 const { world, phone } = setUpPhone();
 let ana, ben;
@@ -98,6 +98,21 @@ describe('blocking', () => {
     await ana.block(ben);
 
     await waitUntilNoButton(/unread/);
+  });
+
+  test('a slow block does not close the screen that the member has gone on to', async () => {
+    await phone.launchAs(ana);
+    await chooseOnProfile(ben, 'Block');
+    await screen.findByText('Block Ben?');
+    const answer = holdBackAnswerTo(api.blockMember.path);
+    await tap('Block');
+    const deliverAnswer = await answer;
+    phone.openLink(appPaths.friends);
+
+    await deliverAnswer();
+
+    await screen.findByText('Ben is blocked');
+    expect(screen.getByRole('heading', { name: 'Friends' })).toBeOnTheScreen();
   });
 
   test('Unblock takes a member off the list', async () => {

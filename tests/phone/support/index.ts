@@ -4,6 +4,7 @@ import { startServerProcess } from '../../support/server/child';
 import { World } from '../../support/world';
 import { Phone } from './phone';
 
+export * from './answers';
 export * from './gestures';
 
 /** A phone with the real app, and a real server for it to talk to, both emptied between tests. */

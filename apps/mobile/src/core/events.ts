@@ -63,25 +63,31 @@ export function refreshEvent(id: string): Promise<void> {
   return refreshKey(keyOf(id));
 }
 
-/** Gathers `event:update`s, so that a burst of joins costs one refetch. */
-export function useEventUpdates(handle: (eventIds: string[]) => void): void {
+/**
+ * Gathers `event:update`s, so that a burst of joins costs one refetch. The next batch waits for the
+ * promise that `handle` returns: on a slow link it would cancel each refetch before its answer came.
+ */
+export function useEventUpdates(handle: (eventIds: string[]) => unknown): void {
   const onUpdates = useEffectEvent(handle);
 
   useEffect(() => {
     const gathered = new Set<string>();
     let timer: ReturnType<typeof setTimeout> | undefined;
 
-    function deliver(): void {
-      onUpdates([...gathered]);
+    async function deliver(): Promise<void> {
+      const eventIds = [...gathered];
       gathered.clear();
+      await onUpdates(eventIds);
+      timer = gathered.size > 0 ? setTimeout(deliver, GATHER_UPDATES_MS) : undefined;
     }
 
     const stopListening = onServerEvent('event:update', ({ eventId }) => {
-      if (gathered.size === 0) timer = setTimeout(deliver, GATHER_UPDATES_MS);
       gathered.add(eventId);
+      timer ??= setTimeout(deliver, GATHER_UPDATES_MS);
     });
     return () => {
       stopListening();
+      gathered.clear();
       clearTimeout(timer);
     };
   }, []);

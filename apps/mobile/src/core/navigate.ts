@@ -1,4 +1,8 @@
-import { createNavigationContainerRef, StackActions } from '@react-navigation/native';
+import {
+  createNavigationContainerRef,
+  StackActions,
+  useNavigation,
+} from '@react-navigation/native';
 import type { StackRoutes, TabRoutes } from './routes';
 
 export const navigationRef = createNavigationContainerRef<StackRoutes>();
@@ -33,4 +37,12 @@ export function replaceWith(...[name, params]: Destination): void {
 
 export function goBack(): void {
   if (navigationRef.canGoBack()) navigationRef.goBack();
+}
+
+/** Goes back after a slow call, unless the member has left the screen meanwhile. */
+export function useCloseScreen(): () => void {
+  const navigation = useNavigation();
+  return () => {
+    if (navigation.isFocused()) goBack();
+  };
 }

@@ -24,9 +24,13 @@ export async function setMe(me: Me): Promise<void> {
   await storage.setItem(ME_KEY, JSON.stringify(me));
 }
 
-/** Keeps the last known profile when the server gives none. */
+let latestRefresh = 0;
+
+/** Keeps the last known profile when the server gives none, or a later refresh has begun. */
 export async function refreshMe(): Promise<void> {
-  await call(api.getMe).then(setMe, () => undefined);
+  const thisRefresh = ++latestRefresh;
+  const me = await call(api.getMe).catch(() => null);
+  if (me && thisRefresh === latestRefresh) await setMe(me);
 }
 
 export async function startSession({ token, user }: SignedIn): Promise<void> {

@@ -17,6 +17,6 @@ export function useServerLink(): void {
     void queryClient.invalidateQueries();
   });
   useServerEvent('me:update', refreshMe);
-  useEventUpdates((eventIds) => eventIds.forEach(refreshEvent));
+  useEventUpdates((eventIds) => Promise.all(eventIds.map(refreshEvent)));
   useServerEvent('visibility:update', forgetWhatWasSeen);
 }

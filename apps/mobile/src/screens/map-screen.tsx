@@ -75,7 +75,7 @@ export function MapScreen(): ReactNode {
         <MapButtons bottom={sheetReach} cardTop={cardTop} onLocate={findMe} onCreate={create} />
         {selectedId ? (
           <PreviewSheet top={cardTop} onClose={deselect}>
-            <EventPreview key={selectedId} eventId={selectedId} />
+            <EventPreview eventId={selectedId} />
           </PreviewSheet>
         ) : (
           <EventsHere

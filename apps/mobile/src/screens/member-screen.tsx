@@ -8,7 +8,7 @@ import { Loaded } from '../components/loaded';
 import { showMenu } from '../components/prompts';
 import { Screen } from '../components/screen';
 import { Scroll } from '../components/scroll';
-import { goBack, goTo } from '../core/navigate';
+import { goTo, useCloseScreen } from '../core/navigate';
 import { queryFor } from '../core/queries';
 import type { ScreenProps } from '../core/routes';
 import { useMe } from '../core/session-state';
@@ -18,10 +18,11 @@ import { confirmBlock } from '../features/safety/block';
 import { openReport } from '../features/safety/report';
 
 function SafetyMenuButton({ member }: { member: Member }): ReactNode {
+  const closeScreen = useCloseScreen();
   const report = (): void =>
     openReport({ targetType: 'user', targetId: member.id, author: member });
   async function block(): Promise<void> {
-    if (await confirmBlock(member)) goBack();
+    if (await confirmBlock(member)) closeScreen();
   }
 
   return (

@@ -5,7 +5,7 @@ import { Row } from '../components/row';
 import { Screen } from '../components/screen';
 import { Scroll } from '../components/scroll';
 import { Text } from '../components/text';
-import { goBack } from '../core/navigate';
+import { useCloseScreen } from '../core/navigate';
 import { outside } from '../core/outside';
 import type { ScreenProps } from '../core/routes';
 import { useMe } from '../core/session-state';
@@ -13,23 +13,17 @@ import { Benefits } from '../features/premium/benefits';
 import { Checkout, NotOnSale } from '../features/premium/checkout';
 import { describeSubscription } from '../features/premium/premium-rows';
 
-function Offer({ onUnlocked }: { onUnlocked: () => void }): ReactNode {
+function Offer(): ReactNode {
   const subscription = describeSubscription(useMe());
   const { billing } = outside();
+  const closeScreen = useCloseScreen();
   if (subscription) return <Row icon="diamond" title="You have Premium" caption={subscription} />;
-  return billing ? <Checkout billing={billing} onUnlocked={onUnlocked} /> : <NotOnSale />;
+  return billing ? <Checkout billing={billing} onUnlocked={closeScreen} /> : <NotOnSale />;
 }
 
-export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>): ReactNode {
-  function closeIfStillOpen(): void {
-    if (navigation.isFocused()) goBack();
-  }
-
+export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactNode {
   return (
-    <Screen
-      header={<Header closes title="Hereabouts Premium" />}
-      footer={<Offer onUnlocked={closeIfStillOpen} />}
-    >
+    <Screen header={<Header closes title="Hereabouts Premium" />} footer={<Offer />}>
       <Scroll>
         <Benefits leading={route.params?.benefit ?? 'people'} />
         <Text variant="small" tone="muted" centered>

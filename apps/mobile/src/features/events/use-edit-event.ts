@@ -2,18 +2,12 @@ import { api, type EventView } from '@hereabouts/contract';
 import { useState } from 'react';
 import { useDiscardGuard } from '../../components/use-discard-guard';
 import { storeEvent } from '../../core/events';
-import { describeError } from '../../core/failure';
-import { showProblems } from '../../core/forms';
+import { submitLongForm } from '../../core/forms';
 import { call } from '../../core/http';
 import { goBack } from '../../core/navigate';
-import { showDone, showToast } from '../../core/toast';
+import { showDone } from '../../core/toast';
 import { changesBetween, type EventValues, toValues } from './event-values';
 import { type EventForm, useEventForm } from './use-event-form';
-
-/** The page is long, so the field with the problem may be out of sight. */
-function repeatProblem(problem: string | undefined): void {
-  showToast({ kind: 'problem', title: 'Not saved yet', body: problem });
-}
 
 export function useEditEvent(event: EventView): EventForm & { save: () => void } {
   const [opened] = useState(() => toValues(event));
@@ -25,17 +19,10 @@ export function useEditEvent(event: EventView): EventForm & { save: () => void }
     // The last try may have landed unanswered, so a field that was changed back is sent too.
     const body = { ...changesBetween(opened, values), ...changesBetween(lastSent, values) };
     setLastSent(values);
-    try {
-      await storeEvent(await call(api.updateEvent, { params: { id: event.id }, body }));
-      showDone('Event updated');
-      leaveSaved(goBack);
-    } catch (error) {
-      if (showProblems(form, error).length > 0) repeatProblem(describeError(error));
-    }
+    await storeEvent(await call(api.updateEvent, { params: { id: event.id }, body }));
+    showDone('Event updated');
+    leaveSaved(goBack);
   }
 
-  const submit = form.handleSubmit(send, (problems) =>
-    repeatProblem(Object.values(problems)[0]?.message),
-  );
-  return { form, coverUpload, save: () => void submit() };
+  return { form, coverUpload, save: () => void submitLongForm(form, send) };
 }

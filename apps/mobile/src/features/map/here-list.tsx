@@ -6,6 +6,7 @@ import { EmptyState } from '../../components/empty-state';
 import { EventRow } from '../../components/event-row';
 import { useTabBarReach } from '../../components/screen';
 import { describeStart } from '../../core/event-times';
+import { HAPPENING_NOW } from '../../core/happening';
 import { goTo } from '../../core/navigate';
 import { space } from '../../core/theme';
 import { useNow } from '../../core/use-now';
@@ -14,7 +15,7 @@ import type { Here } from './here';
 
 function HereRow({ event, now }: { event: MapEvent; now: Date }): ReactNode {
   const { id, title, category, startAt, distanceKm, isGoing } = event;
-  const time = new Date(startAt) <= now ? 'Happening now' : describeStart(event, now);
+  const time = new Date(startAt) <= now ? HAPPENING_NOW : describeStart(event, now);
 
   return (
     <EventRow

@@ -4,7 +4,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { confirm } from '../../components/prompts';
 import { useDiscardGuard } from '../../components/use-discard-guard';
-import { showProblems } from '../../core/forms';
+import { submitLongForm } from '../../core/forms';
 import { call } from '../../core/http';
 import { goBack } from '../../core/navigate';
 import { refresh } from '../../core/queries';
@@ -47,12 +47,11 @@ export function useProfileForm(): ProfileForm {
   });
   const leaveSaved = useDiscardGuard(form.formState.isDirty, 'Discard your changes?');
 
-  const save = form.handleSubmit(async (values) => {
+  async function send(values: ProfileValues): Promise<void> {
     if (!(await confirmMainPhoto(me, values))) return;
-    await saveProfile(values).then(
-      () => leaveSaved(goBack),
-      (error) => showProblems(form, error),
-    );
-  });
-  return { form, save };
+    await saveProfile(values);
+    leaveSaved(goBack);
+  }
+
+  return { form, save: () => submitLongForm(form, send) };
 }
