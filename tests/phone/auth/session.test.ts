@@ -1,7 +1,7 @@
 import { api, appPaths } from '@hereabouts/contract';
 import { queryClient } from '@hereabouts/mobile/src/core/queries';
 import { screen, waitFor } from '@testing-library/react-native';
-import { setUpPhone, signOut, tap } from '../support';
+import { holdBackAnswerTo, setUpPhone, signOut, tap } from '../support';
 
 const { world, phone } = setUpPhone();
 let member;
