@@ -12,6 +12,7 @@ export interface AccountTables {
     refreshToken: string | null;
   };
   signInCodes: { email: string; codeHash: string; attempts: number; expiresAt: Date };
+  barredSignIns: { hash: string; expiresAt: Date };
   sessions: { id: Generated<string>; tokenHash: string; accountId: string; createdAt: Date };
   pushTokens: PushTarget & { sessionId: string; updatedAt: Date };
   photos: {
