@@ -1,6 +1,7 @@
 import { CHAT_LIMITS, countCharacters } from '@hereabouts/contract';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { TextInput, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { IconButton } from '../../../components/icon-button';
 import { MAX_TEXT_SCALE } from '../../../components/text';
 import { FieldProblem } from '../../../components/text-field';
@@ -22,7 +23,10 @@ export function Composer({ conversationId }: { conversationId: string }): ReactN
   const input = useRef<TextInput>(null);
   const quoteAtOpening = useRef(quote);
   useEffect(() => {
-    if (quote?.original && quote !== quoteAtOpening.current) input.current?.focus();
+    if (!quote?.original || quote === quoteAtOpening.current) return;
+    // Android's back button hides the keyboard but leaves the field focused, so `focus` does nothing.
+    if (input.current?.isFocused()) KeyboardController.setFocusTo('current');
+    else input.current?.focus();
   }, [quote]);
 
   return (

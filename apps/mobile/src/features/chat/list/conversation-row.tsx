@@ -67,6 +67,6 @@ export function ConversationRow({ conversation, now }: Props): ReactNode {
 const styles = StyleSheet.create({
   row: { minHeight: 66, paddingVertical: space.sm },
   line: { minHeight: 20, flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  when: { marginLeft: 'auto', paddingLeft: space.xs },
+  when: { flexShrink: 0, marginLeft: 'auto', paddingLeft: space.xs },
   lastLine: { flex: 1, textAlign: 'left' },
 });

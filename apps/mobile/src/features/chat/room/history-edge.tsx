@@ -43,7 +43,7 @@ function EdgeState({ side, hasFailed, load }: Edge): ReactNode {
     );
   }
   if (hasFailed) return <TextButton label={`Retry loading ${side} messages`} onPress={load} />;
-  return <ActivityIndicator aria-label={`Loading ${side} messages`} color={colors.muted} />;
+  return <ActivityIndicator accessibilityLabel={`Loading ${side} messages`} color={colors.muted} />;
 }
 
 /** Its height never changes, because that would move what the member is reading. */

@@ -48,7 +48,7 @@ export function LostRoom({ outgoing }: { outgoing: Outgoing[] }): ReactNode {
       <EmptyState
         icon="eye-off"
         title="This chat isn’t available"
-        body="Only those who are in a chat can read it."
+        body="Only its members can read it."
         action={{ label: 'See your chats', onPress: () => goToTab('Chats') }}
       />
       {outgoing.map((message) => (

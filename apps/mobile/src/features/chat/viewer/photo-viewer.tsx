@@ -21,7 +21,7 @@ export function PhotoViewer({ url }: { url: string }): ReactNode {
       <StatusBar style="light" />
       <View style={styles.page}>
         {!hasFailed && !aspect && (
-          <ActivityIndicator aria-label="Loading" color={themes.dark.colors.muted} />
+          <ActivityIndicator accessibilityLabel="Loading" color={themes.dark.colors.muted} />
         )}
         {hasFailed ? (
           <EmptyState
