@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 /** Waits for an enabled control and presses it. Of several, it takes the topmost, as in a sheet. */
 export async function tap(name, role = 'button') {
   const controls = await screen.findAllByRole(role, { name, disabled: false });
-  fireEvent.press(controls.at(-1));
+  fireEvent.press(controls.at(-1), { nativeEvent: {} });
 }
 
 export async function fill(label, text) {

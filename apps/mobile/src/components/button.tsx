@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { radius, size, space, themedStyles, type Tone, useTheme } from '../core/theme';
 import { Icon, type IconName } from './icon';
+import { shieldFromSecondTap } from './tap-shield';
 import { Tappable, type TappableProps } from './tappable';
 import { Text } from './text';
 
@@ -11,6 +12,19 @@ const LABEL_TONES = {
   danger: 'danger',
   disabled: 'muted',
 } as const satisfies Record<string, Tone>;
+
+/** Takes a double tap as one. */
+function TappableOnce({ onPress, ...rest }: TappableProps): ReactNode {
+  return (
+    <Tappable
+      onPress={(event) => {
+        shieldFromSecondTap(event);
+        onPress?.(event);
+      }}
+      {...rest}
+    />
+  );
+}
 
 interface ButtonProps extends TappableProps {
   label: string;
@@ -30,7 +44,7 @@ export function Button(props: ButtonProps): ReactNode {
   const tone = LABEL_TONES[look];
 
   return (
-    <Tappable
+    <TappableOnce
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
@@ -42,7 +56,7 @@ export function Button(props: ButtonProps): ReactNode {
       <Text variant="strong" tone={tone} centered style={styles.label}>
         {label}
       </Text>
-    </Tappable>
+    </TappableOnce>
   );
 }
 
@@ -55,11 +69,11 @@ interface TextButtonProps extends TappableProps {
 export function TextButton({ label, tone = 'accent', style, ...rest }: TextButtonProps): ReactNode {
   const styles = useStyles();
   return (
-    <Tappable style={[styles.textButton, style]} {...rest}>
+    <TappableOnce style={[styles.textButton, style]} {...rest}>
       <Text variant="label" tone={rest.disabled ? 'muted' : tone}>
         {label}
       </Text>
-    </Tappable>
+    </TappableOnce>
   );
 }
 

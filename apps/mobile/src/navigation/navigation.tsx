@@ -3,6 +3,7 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import { type ReactNode, useEffect, useState } from 'react';
 import { dismissPrompt, PromptHost } from '../components/prompts';
 import { SheetHost } from '../components/sheet-host';
+import { TapShield } from '../components/tap-shield';
 import { ToastHost } from '../components/toast-host';
 import { useFollowLinks } from '../core/links';
 import { navigationRef } from '../core/navigate';
@@ -74,6 +75,7 @@ export function Navigation({ stage }: { stage: keyof typeof STACKS }): ReactNode
         <PromptHost />
       </SheetHost>
       <ToastHost />
+      <TapShield />
     </NavigationContainer>
   );
 }
