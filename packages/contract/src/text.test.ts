@@ -23,6 +23,14 @@ test('a paragraph keeps its line breaks', () => {
   expect(paragraphSchema({ max: 20 }).parse('one\n\ntwo\n')).toBe('one\n\ntwo');
 });
 
+test('a run of empty lines in a paragraph becomes one', () => {
+  expect(paragraphSchema({ max: 20 }).parse('one\n\n \n\n\ntwo')).toBe('one\n\ntwo');
+});
+
+test('a line break pasted from Windows counts as one character', () => {
+  expect(paragraphSchema({ max: 3 }).parse('a\r\nb')).toBe('a\nb');
+});
+
 test.each(['   ', '\u200B\u200B', '\u3164\u3164'])(
   'text that shows nothing is empty: %j',
   (text) => {

@@ -8,6 +8,8 @@ export interface Length {
 // With the `u` flag this range matches only half of a pair, which PostgreSQL cannot store.
 const LONE_SURROGATE = /[\uD800-\uDFFF]/u;
 const NOTHING_TO_SEE = /^[\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]*$/u;
+const LINE_BREAK = /\r\n|[\r\u2028\u2029]/g;
+const EMPTY_LINES = /\n\s*\n/g;
 
 /** Counts Unicode code points, as PostgreSQL's `char_length` does. */
 export function countCharacters(text: string): number {
@@ -44,7 +46,10 @@ export function lineSchema(length: Length): z.ZodString {
   );
 }
 
-/** Free text, which keeps its line breaks. */
+/** Free text. It keeps its line breaks, but a run of empty lines cannot push the screen apart. */
 export function paragraphSchema(length: Length): z.ZodString {
-  return withLength(z.string(), length);
+  return withLength(
+    z.string().overwrite((text) => text.replace(LINE_BREAK, '\n').replace(EMPTY_LINES, '\n\n')),
+    length,
+  );
 }
