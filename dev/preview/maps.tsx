@@ -1,4 +1,3 @@
-import 'leaflet/dist/leaflet.css';
 import './maps-leaflet.css';
 import { wrapLongitude } from '@hereabouts/mobile/src/core/longitude';
 import { mapColors } from '@hereabouts/mobile/src/core/map-colors';
