@@ -99,6 +99,14 @@ export default defineConfig(
           message: 'Hermes may lack this, though Node has it.',
         })),
       ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXOpeningElement[name.name=/^(Switch|Slider|ActivityIndicator|Image|Photo)$/] > JSXAttribute[name.name="aria-label"]',
+          message: 'On a phone this component ignores aria-label. Use accessibilityLabel.',
+        },
+      ],
     },
   },
   {
