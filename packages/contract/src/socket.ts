@@ -12,6 +12,7 @@ export const clientEvents = { ...eventClientEvents, ...mapClientEvents, ...chatC
 /** What the server sends. The `:update` events only say what to fetch again. */
 export const serverEvents = {
   'event:update': z.object({ eventId: idSchema }),
+  'plan:update': z.object({ eventId: idSchema }),
   'friends:update': z.object({}),
   'me:update': z.object({}),
   /** Who this member may see has changed, so anything cached may be out of bounds. */

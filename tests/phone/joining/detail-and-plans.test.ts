@@ -1,5 +1,6 @@
 import { appPaths } from '@hereabouts/contract';
-import { screen } from '@testing-library/react-native';
+import { cachedEvents } from '@hereabouts/mobile/src/core/events';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { DAY } from '../../support/time';
 import { openTab, setUpPhone, tap } from '../support';
@@ -72,6 +73,41 @@ describe('Plans', () => {
     await openTab('Plans');
 
     expect(await screen.findByText('Going')).toBeOnTheScreen();
+  });
+
+  test('an event that I join on another phone arrives by itself', async () => {
+    await phone.launchAs(me);
+    await openTab('Plans');
+    await screen.findByText('Nothing planned yet');
+
+    await me.join(await host.createEvent());
+
+    expect(await screen.findByText('Going')).toBeOnTheScreen();
+  });
+
+  test('a private event that ends leaves what was saved for offline', async () => {
+    const secret = await host.createEvent({ visibility: 'private' });
+    const later = await host.createEvent({
+      title: 'Sunrise swim',
+      startAt: world.timeIn(30 * DAY),
+    });
+    await me.join(secret);
+    await host.approve(secret, me);
+    await openDetail(later);
+    await tap('Back');
+    await openTab('Plans');
+    await screen.findByText('Going');
+
+    await world.advanceClock(DAY);
+    phone.setAppState('background');
+    phone.setAppState('active');
+    await waitFor(() =>
+      expect(cachedEvents()).toContainEqual(expect.objectContaining({ status: 'ended' })),
+    );
+
+    phone.setAirplaneMode(true);
+    phone.openLink(appPaths.event(later.id));
+    expect(await screen.findByText('Sunrise swim')).toBeOnTheScreen();
   });
 
   test('a hosted event counts its requests as they arrive', async () => {

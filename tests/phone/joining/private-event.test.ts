@@ -1,5 +1,4 @@
 import { appPaths } from '@hereabouts/contract';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { fill, setUpPhone, tap } from '../support';
 
@@ -21,17 +20,13 @@ beforeEach(async () => {
   await screen.findByText('Waiting for Noor');
 });
 
-async function everythingSaved() {
-  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
-}
-
 async function getInAndReadTheChat() {
   await host.approve(event, me);
   await host.send(event.conversationId, 'Secret door code');
   await tap('Open chat');
   await screen.findByLabelText('Message');
-  await waitFor(async () => expect(await everythingSaved()).toContain('Secret door code'));
-  await waitFor(async () => expect(await everythingSaved()).toContain(ADDRESS));
+  await waitFor(async () => expect(await phone.everythingStored()).toContain('Secret door code'));
+  await waitFor(async () => expect(await phone.everythingStored()).toContain(ADDRESS));
   await tap('Back');
 }
 
@@ -82,7 +77,7 @@ test('leaving takes the details off the screen and off the phone', async () => {
   await tap('Leave event');
 
   expect(await screen.findByRole('heading', { name: 'Private event' })).toBeOnTheScreen();
-  await waitFor(async () => expect(await everythingSaved()).not.toContain('Secret'));
+  await waitFor(async () => expect(await phone.everythingStored()).not.toContain('Secret'));
 });
 
 test('a removal that the phone missed clears its saved copies at the next start', async () => {
@@ -93,5 +88,5 @@ test('a removal that the phone missed clears its saved copies at the next start'
   await phone.launch();
   phone.setAirplaneMode(false);
 
-  await waitFor(async () => expect(await everythingSaved()).not.toContain('Secret'));
+  await waitFor(async () => expect(await phone.everythingStored()).not.toContain('Secret'));
 });

@@ -63,11 +63,13 @@ export function refreshEvent(id: string): Promise<void> {
   return refreshKey(keyOf(id));
 }
 
+type HandleUpdates = (eventIds: string[]) => unknown;
+
 /**
- * Gathers `event:update`s, so that a burst of joins costs one refetch. The next batch waits for the
+ * Gathers updates, so that a burst of joins costs one refetch. The next batch waits for the
  * promise that `handle` returns: on a slow link it would cancel each refetch before its answer came.
  */
-export function useEventUpdates(handle: (eventIds: string[]) => unknown): void {
+function useGathered(name: 'event:update' | 'plan:update', handle: HandleUpdates): void {
   const onUpdates = useEffectEvent(handle);
 
   useEffect(() => {
@@ -81,7 +83,7 @@ export function useEventUpdates(handle: (eventIds: string[]) => unknown): void {
       timer = gathered.size > 0 ? setTimeout(deliver, GATHER_UPDATES_MS) : undefined;
     }
 
-    const stopListening = onServerEvent('event:update', ({ eventId }) => {
+    const stopListening = onServerEvent(name, ({ eventId }) => {
       gathered.add(eventId);
       timer ??= setTimeout(deliver, GATHER_UPDATES_MS);
     });
@@ -90,5 +92,15 @@ export function useEventUpdates(handle: (eventIds: string[]) => unknown): void {
       gathered.clear();
       clearTimeout(timer);
     };
-  }, []);
+  }, [name]);
+}
+
+/** Changes to any event that is on screen, on the map or among the member's plans. */
+export function useEventUpdates(handle: HandleUpdates): void {
+  useGathered('event:update', handle);
+}
+
+/** Changes to the events that the member has taken part in, on whichever phone. */
+export function usePlanUpdates(handle: HandleUpdates): void {
+  useGathered('plan:update', handle);
 }

@@ -1,6 +1,6 @@
 import type { PlanPeriod } from '@hereabouts/contract';
 import { type ReactNode, useState } from 'react';
-import { Chip, ChipStrip } from '../components/chip';
+import { ChipTabs } from '../components/chip-tabs';
 import { IconButton } from '../components/icon-button';
 import { TabScreen } from '../components/screen';
 import { goTo } from '../core/navigate';
@@ -8,8 +8,8 @@ import { useIsOnline } from '../core/online';
 import { PlanList } from '../features/joining/plan-list';
 
 const PERIODS = [
-  { period: 'upcoming', label: 'Upcoming' },
-  { period: 'past', label: 'Past' },
+  { name: 'upcoming', label: 'Upcoming' },
+  { name: 'past', label: 'Past' },
 ] as const;
 
 export function PlansScreen(): ReactNode {
@@ -29,17 +29,7 @@ export function PlansScreen(): ReactNode {
         />
       }
     >
-      <ChipStrip>
-        {PERIODS.map(({ period, label }) => (
-          <Chip
-            key={period}
-            role="radio"
-            label={label}
-            selected={period === shown}
-            onPress={() => setShown(period)}
-          />
-        ))}
-      </ChipStrip>
+      <ChipTabs tabs={PERIODS} shown={shown} onShow={setShown} />
       <PlanList key={shown} period={shown} />
     </TabScreen>
   );

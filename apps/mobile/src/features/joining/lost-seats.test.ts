@@ -1,25 +1,25 @@
 import { expect, test } from 'vitest';
-import { hasLostPrivateSeat } from './lost-seats';
+import { seatsInDoubt } from './lost-seats';
 
 const seat = { id: 'rooftop', visibility: 'private', status: 'scheduled', detailsHidden: false };
 
-test('a seat is lost when the plans hide the event’s details', () => {
-  expect(hasLostPrivateSeat([seat], [{ ...seat, detailsHidden: true }])).toBe(true);
+test('a seat is in doubt when the plans hide the event’s details', () => {
+  expect(seatsInDoubt([seat], [{ ...seat, detailsHidden: true }])).toEqual(['rooftop']);
 });
 
-test('a seat is lost when the plans no longer list the event', () => {
-  expect(hasLostPrivateSeat([seat], [])).toBe(true);
+test('a seat is in doubt when the plans no longer list the event', () => {
+  expect(seatsInDoubt([seat], [])).toEqual(['rooftop']);
 });
 
 test('a seat that the plans still show is kept', () => {
-  expect(hasLostPrivateSeat([seat], [seat])).toBe(false);
+  expect(seatsInDoubt([seat], [seat])).toEqual([]);
 });
 
-test('a public event, or one that was read after its end, needs no forgetting', () => {
+test('a public event, or one that was read after its end, raises no doubt', () => {
   const held = [
     { ...seat, visibility: 'public' },
     { ...seat, status: 'ended' },
   ];
 
-  expect(hasLostPrivateSeat(held, [])).toBe(false);
+  expect(seatsInDoubt(held, [])).toEqual([]);
 });

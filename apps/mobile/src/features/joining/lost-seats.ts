@@ -1,12 +1,11 @@
 import type { EventView } from '@hereabouts/contract';
 
-/**
- * Whether the phone holds the details of a private event that the upcoming plans no longer show.
- * One that has since ended counts too: the member may have been removed before it did.
- */
-export function hasLostPrivateSeat(held: EventView[], plans: EventView[]): boolean {
+/** The private events whose details the phone holds, though the upcoming plans no longer show them. */
+export function seatsInDoubt(held: EventView[], plans: EventView[]): string[] {
   const stillOpen = new Set(plans.filter((event) => !event.detailsHidden).map(({ id }) => id));
-  return held
+  const ids = held
     .filter((event) => event.visibility === 'private' && !event.detailsHidden)
-    .some((event) => event.status === 'scheduled' && !stillOpen.has(event.id));
+    .filter((event) => event.status === 'scheduled' && !stillOpen.has(event.id))
+    .map(({ id }) => id);
+  return [...new Set(ids)];
 }

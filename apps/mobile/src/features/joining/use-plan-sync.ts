@@ -1,25 +1,29 @@
 import { api } from '@hereabouts/contract';
 import { useMemo } from 'react';
-import { cachedEvents, useEventUpdates } from '../../core/events';
+import { cachedEvents, usePlanUpdates } from '../../core/events';
 import { forgetWhatWasSeen } from '../../core/forget';
 import { usePlans } from '../../core/plans';
-import { refresh } from '../../core/queries';
-import { hasLostPrivateSeat } from './lost-seats';
+import { queryClient, queryFor, refresh } from '../../core/queries';
+import { seatsInDoubt } from './lost-seats';
 import { useOnChange } from './use-on-change';
+
+/** An event also leaves the plans by ending. Unless the server says so, the seat counts as lost. */
+async function forgetIfLost(id: string): Promise<void> {
+  const { queryKey, queryFn } = queryFor(api.getEvent, { params: { id } });
+  const event = await queryFn().catch(() => null);
+  if (event && !event.detailsHidden) queryClient.setQueryData(queryKey, event);
+  else forgetWhatWasSeen();
+}
 
 /** Keeps the member's plans live, whichever screen is open. */
 export function usePlanSync(): void {
-  const { data, hasNextPage } = usePlans('upcoming');
+  const { data } = usePlans('upcoming');
   const plans = useMemo(() => data?.pages.flatMap((page) => page.events) ?? [], [data]);
 
-  // Most updates are about strangers' events on the map, and those change no plan.
-  useEventUpdates((eventIds) => {
-    const mine = [...plans, ...cachedEvents()].filter((event) => event.participation !== null);
-    if (hasNextPage || mine.some(({ id }) => eventIds.includes(id))) void refresh(api.getPlans);
-  });
+  usePlanUpdates(() => refresh(api.getPlans));
 
   // The server's word to forget a private event reaches only an app that is connected just then.
   useOnChange(plans, (before) => {
-    if (data && hasLostPrivateSeat([...before, ...cachedEvents()], plans)) forgetWhatWasSeen();
+    if (data) seatsInDoubt([...before, ...cachedEvents()], plans).forEach(forgetIfLost);
   });
 }

@@ -16,7 +16,8 @@ export function watchEvents(socket: Socket, eventIds: string[]): Promise<void> {
 
 /**
  * Sends `event:update` to everyone who has taken part in the event, has it on screen or is looking
- * at its area. It carries only the id, so each of them fetches what they may see.
+ * at its area. It carries only the id, so each of them fetches what they may see. Those who have
+ * taken part also get `plan:update`, so that onlookers need not fetch their plans and chats.
  */
 export async function announceEvent(
   tx: Context,
@@ -27,10 +28,8 @@ export async function announceEvent(
     .select('userId')
     .where('eventId', '=', event.id)
     .execute();
-  const rooms = [
-    ...involved.map(({ userId }) => memberRoom(userId)),
-    EVENT_ROOM_PREFIX + event.id,
-    ...areaRoomsAt(event.pin),
-  ];
+  const involvedRooms = involved.map(({ userId }) => memberRoom(userId));
+  const rooms = [...involvedRooms, EVENT_ROOM_PREFIX + event.id, ...areaRoomsAt(event.pin)];
   emitToRooms(tx, rooms, 'event:update', { eventId: event.id });
+  emitToRooms(tx, involvedRooms, 'plan:update', { eventId: event.id });
 }
