@@ -59,5 +59,9 @@ export const authRoutes = {
 export const authErrors = {
   code_wrong: { status: 400, message: 'That code isn’t right. Check it and try again.' },
   code_expired: { status: 400, message: 'That code no longer works. Ask for a new one.' },
+  sign_in_barred: {
+    status: 403,
+    message: 'Your last account was suspended, so you can’t make a new one yet.',
+  },
   mail_unavailable: { status: 503, message: 'We couldn’t send the email. Try again in a minute.' },
 } as const satisfies ErrorKinds;

@@ -1,10 +1,13 @@
 import { api } from '@hereabouts/contract';
+import { authorize } from '@hereabouts/server/src/core/sessions';
+import { storePhoto } from '@hereabouts/server/src/features/media/photos';
 import { sql } from 'kysely';
 import { beforeEach, expect, test } from 'vitest';
 import { eventWith, historyOf } from '../../support/chat';
+import { openProfile } from '../../support/people';
 import { sendSelfie } from '../../support/safety';
 import { setUpWorld } from '../world';
-import { idsInPeople, photoFilesIn, profileOf } from './views';
+import { idsInPeople, photoFilesIn } from './views';
 
 const world = setUpWorld();
 let leaver, other;
@@ -40,7 +43,7 @@ test('the session and its socket end', async () => {
 test('the profile is gone, from People too', async () => {
   await leaver.call(api.deleteMe);
 
-  await expect(profileOf(leaver, other)).rejects.toMatchObject({ status: 404 });
+  await expect(openProfile(other, leaver)).rejects.toMatchObject({ status: 404 });
   expect(await idsInPeople(other)).toEqual([]);
 });
 
@@ -59,8 +62,8 @@ test('no table keeps the name, bio, birth date, email or a request’s note', as
 
 test('location, visits and friend links go', async () => {
   await leaver.befriend(other);
-  await profileOf(leaver, other);
-  await profileOf(other, leaver);
+  await openProfile(other, leaver);
+  await openProfile(leaver, other);
 
   await leaver.call(api.deleteMe);
   await world.finishJobs();
@@ -134,6 +137,16 @@ test('an account can be deleted before onboarding, with its photo', async () => 
 
   expect(await tablesThatHold(newcomer.email)).toEqual([]);
   expect(await photoFilesIn(world)).toEqual([]);
+});
+
+test('an upload that the deletion overtakes is refused as signed out', async () => {
+  const { ctx } = world.server;
+  const { accountId } = await authorize(ctx, leaver.token, 'account');
+
+  await leaver.call(api.deleteMe);
+
+  const upload = storePhoto(ctx, await world.jpeg(), { accountId, purpose: 'chat' });
+  await expect(upload).rejects.toMatchObject({ code: 'signed_out' });
 });
 
 test('the same address can start afresh', async () => {

@@ -21,6 +21,11 @@ export const accounts = `
     expires_at timestamptz not null
   );
 
+  create table barred_sign_ins (
+    hash text primary key,
+    expires_at timestamptz not null
+  );
+
   create table sessions (
     id uuid primary key default gen_random_uuid(),
     token_hash text not null unique,

@@ -1,23 +1,19 @@
 import { type Context, inTransaction } from '../../core/context';
+import { lockAccount } from '../access/lock-account';
+import { barSignIns } from '../auth/barred-sign-ins';
 import { revokeIdentities } from '../identities/revoke';
 import { deletePhotosOf } from '../media/photos';
 import { eraseMember } from './erase-member';
 
 export function deleteAccount(ctx: Context, accountId: string): Promise<void> {
   return inTransaction(ctx, async (tx) => {
-    // The lock keeps a new photo or profile from slipping in behind the lists read below.
-    await tx.db
-      .selectFrom('accounts')
-      .select('id')
-      .where('id', '=', accountId)
-      .forUpdate()
-      .execute();
-
+    await lockAccount(tx, accountId);
     const member = await tx.db
       .selectFrom('users')
-      .select('id')
+      .select(['id', 'suspended'])
       .where('authId', '=', accountId)
       .executeTakeFirst();
+    if (member?.suspended) await barSignIns(tx, accountId);
     if (member) await eraseMember(tx, member.id);
 
     await deletePhotosOf(tx, accountId);

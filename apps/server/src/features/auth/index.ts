@@ -1,6 +1,7 @@
 import { api } from '@hereabouts/contract';
 import type { Feature } from '../../core/feature';
 import { route } from '../../core/route';
+import { forgetExpiredBars } from './barred-sign-ins';
 import { forgetExpiredCodes, redeemCode, sendCode } from './email-codes';
 import { signIn, signOut } from './sign-in';
 
@@ -13,5 +14,5 @@ export const auth: Feature = {
     }),
     route(api.signOut, (ctx, { session }) => signOut(ctx, session.id)),
   ],
-  jobs: [forgetExpiredCodes],
+  jobs: [forgetExpiredCodes, forgetExpiredBars],
 };

@@ -6,6 +6,7 @@ import { closeSockets, sessionRoom } from '../../core/live';
 import type { Identity } from '../../core/outside/identity-providers';
 import { hashToken } from '../../core/sessions';
 import { findMe } from '../profile/me';
+import { requireNotBarred } from './barred-sign-ins';
 
 async function findOrCreateAccount(tx: Context, identity: Identity): Promise<string> {
   const { provider, subject, email } = identity;
@@ -30,6 +31,8 @@ async function findOrCreateAccount(tx: Context, identity: Identity): Promise<str
     .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
     .returning('id')
     .executeTakeFirstOrThrow();
+  // Asked last, because the insert may have waited for the deletion that sets the bar.
+  await requireNotBarred(tx, identity);
   return account.id;
 }
 

@@ -7,6 +7,7 @@ import { enqueue, type Job } from '../../core/jobs';
 import { Refusal } from '../../core/refusal';
 import { isAnyOf } from '../../core/sql';
 import type { Tables } from '../../core/tables';
+import { lockAccount } from '../access/lock-account';
 import { encodePhoto } from './encode';
 import { removePhotoFiles, writePhotoFiles } from './photo-files';
 
@@ -25,10 +26,13 @@ export async function storePhoto(
   const id = randomUUID();
   const { files, width, height } = await encodePhoto(upload);
   // The row comes first: if the server dies between the two, the clean-up job finds the files by it.
-  await ctx.db
-    .insertInto('photos')
-    .values({ id, ...origin, width, height, createdAt: ctx.now() })
-    .execute();
+  await inTransaction(ctx, async (tx) => {
+    if (origin.accountId) await lockAccount(tx, origin.accountId);
+    await tx.db
+      .insertInto('photos')
+      .values({ id, ...origin, width, height, createdAt: tx.now() })
+      .execute();
+  });
   await writePhotoFiles(ctx, id, files);
   return { url: URL_PREFIX + id, width, height };
 }

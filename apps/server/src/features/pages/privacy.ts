@@ -43,6 +43,8 @@ export const privacyPage = renderPage({
       <p>Your profile, photos, location, friends and sign-ins go, and the events you were going to
         host are cancelled. Your messages and past events stay, under “Deleted user”. A copy of
         anything reported stays until the report is resolved.</p>
+      <p>If the account was suspended, we keep a scrambled form of its sign-ins for a year, only to
+        stop them from making a new one.</p>
       <p>To ask about your data, see <a href="${pagePaths.support}">Support</a>.</p>
     </section>`,
 });

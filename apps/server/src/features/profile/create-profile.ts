@@ -1,6 +1,7 @@
 import { birthDateProblem, type Me, type NewProfile } from '@hereabouts/contract';
 import { type Context, inTransaction } from '../../core/context';
 import { invalidField, Refusal } from '../../core/refusal';
+import { lockAccount } from '../access/lock-account';
 import { attachPhotos } from '../media/photos';
 import { requireCity } from '../places/cities';
 import { readMe } from './me';
@@ -16,6 +17,7 @@ export async function createProfile(
   const city = requireCity(cityId);
 
   return inTransaction(ctx, async (tx) => {
+    await lockAccount(tx, accountId);
     const user = await tx.db
       .insertInto('users')
       .values({ ...fields, city, authId: accountId, createdAt: tx.now() })
