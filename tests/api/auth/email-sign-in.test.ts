@@ -160,6 +160,18 @@ test('signing out closes that session’s socket', async () => {
   await expect.poll(() => socket.io.connected).toBe(false);
 });
 
+test('signing out also closes a socket that is in the middle of its handshake', async () => {
+  const member = await world.member();
+  world.server.ctx.io.use(async ({ handshake }, next) => {
+    if (handshake.auth.token === member.token) await member.call(api.signOut);
+    next();
+  });
+
+  const socket = await member.connect();
+
+  await expect.poll(() => socket.io.connected).toBe(false);
+});
+
 test('signing out on one phone leaves the other signed in', async () => {
   const member = await world.member({ email });
   const otherPhone = new Client(world.url, (await verify(await askForCode())).token);

@@ -91,6 +91,9 @@ export function acceptSockets(ctx: Context, events: SocketEvent[]): () => Promis
     // As Socket.IO's tuning guide advises: nothing needs the HTTP request from here on.
     Object.assign(socket.conn, { request: null });
 
+    // A sign-out or suspension during the handshake found no socket to close.
+    viewerOf(ctx, socket).catch(() => socket.disconnect(true));
+
     // One event at a time, so that a connection's messages are stored in the order it sent them.
     let lastTurn = Promise.resolve();
     let waitingCount = 0;
