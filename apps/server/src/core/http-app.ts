@@ -27,6 +27,10 @@ function refuse(error: unknown, request: FastifyRequest, reply: FastifyReply): v
   void reply.status(refusal.status).type('application/json').send(refusal.body);
 }
 
+function hasBody({ headers }: FastifyRequest): boolean {
+  return Number(headers['content-length']) > 0 || 'transfer-encoding' in headers;
+}
+
 export async function createHttpApp(settings: Settings): Promise<FastifyInstance> {
   const app = Fastify({
     bodyLimit: MAX_BODY_BYTES,
@@ -48,7 +52,9 @@ export async function createHttpApp(settings: Settings): Promise<FastifyInstance
   });
   await app.register(multipart, { limits: { fileSize: PHOTO_LIMITS.bytes, files: 1, parts: 4 } });
 
-  app.addHook('onRequest', (_request, reply, done) => {
+  app.addHook('onRequest', (request, reply, done) => {
+    // Many clients name a content type on every call, and Fastify would refuse the empty body.
+    if (!hasBody(request)) delete request.raw.headers['content-type'];
     reply.headers(STANDARD_HEADERS);
     done();
   });

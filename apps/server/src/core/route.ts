@@ -17,6 +17,11 @@ type Call<R extends Route> = ParsedRequestOf<R> &
 
 export type AddRoute = (app: FastifyInstance, ctx: Context) => void;
 
+/** `?before=` says the same as leaving `before` out. */
+function givenQuery({ query }: FastifyRequest): object {
+  return Object.fromEntries(Object.entries(query ?? {}).filter(([, value]) => value !== ''));
+}
+
 /** Serves one route of the contract. `handle` runs only after access, rate and input are checked. */
 export function route<R extends Route>(
   definition: R,
@@ -36,7 +41,7 @@ export function route<R extends Route>(
         session,
         viewer: session?.viewer,
         params: params && parseOrRefuse(params, request.params),
-        query: query && parseOrRefuse(query, request.query),
+        query: query && parseOrRefuse(query, givenQuery(request)),
         body: body && parseOrRefuse(body, request.body),
       };
       // The compiler cannot follow that the checks above are the ones that `definition` names.
