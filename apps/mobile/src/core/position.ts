@@ -43,14 +43,20 @@ async function arriveAt(point: Point): Promise<void> {
   );
 }
 
+async function goWithout(status: Position['status']): Promise<void> {
+  usePosition.setState({ status, point: null });
+  await call(api.forgetLocation).then(
+    () => usePosition.setState({ reportedCell: null }),
+    // The next round asks again.
+    () => undefined,
+  );
+}
+
 /** Finds the phone and tells the server. It never prompts for permission. */
 export async function locate(): Promise<void> {
   const { location } = outside();
   const access = await location.access();
-  if (access !== 'granted') {
-    usePosition.setState({ status: access, point: null });
-    return;
-  }
+  if (access !== 'granted') return goWithout(access);
 
   const lastKnown = usePosition.getState().point
     ? null
