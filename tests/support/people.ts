@@ -33,6 +33,14 @@ export function askToBeFriends(member, { id }) {
   return member.call(api.requestFriend, { body: { userId: id } });
 }
 
+export async function friendsOf(member) {
+  return (await member.call(api.getFriends)).friends;
+}
+
+export async function friendRequestsOf(member, direction) {
+  return (await member.call(api.getFriendRequests, { query: { direction } })).requests;
+}
+
 /** Sets columns that only moderation would. For tests whose server runs in their own process. */
 export function setUserColumns(world, { id }, columns) {
   return world.server.ctx.db.updateTable('users').set(columns).where('id', '=', id).execute();

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { memberSchema } from './members';
+import { nextOffsetSchema, offsetQuerySchema } from './paging';
 import { type ErrorKinds, idParamsSchema, idSchema, type Routes } from './route';
 
 export const FRIEND_LIMITS = {
@@ -19,14 +20,17 @@ export type Friend = z.infer<typeof friendSchema>;
 const friendRequestSchema = z.object({ member: memberSchema, mutualFriendCount: z.number().int() });
 export type FriendRequest = z.infer<typeof friendRequestSchema>;
 
-const friendRequestsSchema = z.object({
-  received: z.array(friendRequestSchema),
-  sent: z.array(friendRequestSchema),
+const requestDirectionSchema = friendshipSchema.extract(['received', 'sent']);
+export type RequestDirection = z.infer<typeof requestDirectionSchema>;
+
+const friendCountsSchema = z.object({
   friendCount: z.number().int(),
+  /** The requests that wait for this member's answer. */
+  receivedCount: z.number().int(),
   /** Null for a premium member, who has no limit. */
   requestsLeft: z.number().int().nullable(),
 });
-export type FriendRequests = z.infer<typeof friendRequestsSchema>;
+export type FriendCounts = z.infer<typeof friendCountsSchema>;
 
 const outcomeSchema = z.object({ friendship: friendshipSchema });
 
@@ -36,14 +40,23 @@ export const friendRoutes = {
     path: '/friends',
     summary: 'The member’s friends, by name',
     access: 'member',
-    reply: z.object({ friends: z.array(friendSchema) }),
+    query: offsetQuerySchema,
+    reply: z.object({ friends: z.array(friendSchema), nextOffset: nextOffsetSchema }),
   },
   getFriendRequests: {
     method: 'GET',
     path: '/friends/requests',
-    summary: 'Waiting requests both ways, newest first, and how many more may be sent',
+    summary: 'The waiting requests that the member has received or sent, newest first',
     access: 'member',
-    reply: friendRequestsSchema,
+    query: offsetQuerySchema.extend({ direction: requestDirectionSchema.default('received') }),
+    reply: z.object({ requests: z.array(friendRequestSchema), nextOffset: nextOffsetSchema }),
+  },
+  getFriendCounts: {
+    method: 'GET',
+    path: '/friends/counts',
+    summary: 'How many friends and requests the member has, and how many more they may send',
+    access: 'member',
+    reply: friendCountsSchema,
   },
   requestFriend: {
     method: 'POST',

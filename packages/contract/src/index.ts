@@ -16,6 +16,7 @@ export * from './members';
 export * from './moderation';
 export * from './notices';
 export * from './pages';
+export * from './paging';
 export * from './people';
 export * from './places';
 export * from './premium';

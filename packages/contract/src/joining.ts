@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { categorySchema } from './categories';
 import { eventSchema, type EventView } from './events';
 import { memberSchema } from './members';
+import { nextOffsetSchema, offsetQuerySchema } from './paging';
 import { type ErrorKinds, idParamsSchema, idSchema, type Routes } from './route';
 import { paragraphSchema } from './text';
 
@@ -9,7 +10,6 @@ export const JOINING_LIMITS = {
   note: { max: 200 },
   /** Each new request mails a host. */
   newRequests: { count: 60, seconds: 60 * 60 },
-  pageSize: 50,
 } as const;
 
 export type Seats = Pick<EventView, 'participantCount' | 'maxParticipants'>;
@@ -40,13 +40,6 @@ const planPeriodSchema = z.enum(['upcoming', 'past']);
 export type PlanPeriod = z.infer<typeof planPeriodSchema>;
 
 const guestParamsSchema = z.object({ id: idSchema, userId: idSchema });
-
-const pageQuerySchema = z.object({
-  offset: z.coerce.number<number>().int().min(0).max(1_000_000).default(0),
-});
-
-/** The `offset` of the next page, or null on the last. */
-const nextOffsetSchema = z.number().int().nullable();
 
 export const joiningRoutes = {
   joinEvent: {
@@ -81,7 +74,7 @@ export const joiningRoutes = {
     summary: 'The requests that wait for the host, oldest first',
     access: 'member',
     params: idParamsSchema,
-    query: pageQuerySchema,
+    query: offsetQuerySchema,
     reply: z.object({ requests: z.array(joinRequestSchema), nextOffset: nextOffsetSchema }),
   },
   approveRequest: {
@@ -106,7 +99,7 @@ export const joiningRoutes = {
     summary: 'Who is going: the host, this member, their friends, then the rest',
     access: 'member',
     params: idParamsSchema,
-    query: pageQuerySchema,
+    query: offsetQuerySchema,
     reply: z.object({ participants: z.array(participantSchema), nextOffset: nextOffsetSchema }),
   },
   removeParticipant: {
@@ -122,7 +115,7 @@ export const joiningRoutes = {
     path: '/plans',
     summary: 'What this member hosts, has joined or asked to join, the nearest in time first',
     access: 'member',
-    query: pageQuerySchema.extend({ period: planPeriodSchema.default('upcoming') }),
+    query: offsetQuerySchema.extend({ period: planPeriodSchema.default('upcoming') }),
     reply: z.object({
       events: z.array(eventSchema),
       nextOffset: nextOffsetSchema,
@@ -138,6 +131,6 @@ export const joiningErrors = {
   removed_from_event: { status: 403, message: 'The host removed you from this event.' },
   host_cannot_leave: { status: 403, message: 'A host can’t leave. Cancel the event instead.' },
   guests_hidden: { status: 403, message: 'Only guests see who’s going to a private event.' },
-  join_request_gone: { status: 404, message: 'That request is no longer waiting.' },
+  join_request_gone: { status: 410, message: 'That request is no longer waiting.' },
   not_a_guest: { status: 404, message: 'That member isn’t a guest of this event.' },
 } as const satisfies ErrorKinds;

@@ -4,6 +4,7 @@ import { eventSchema } from './events';
 import { friendshipSchema } from './friends';
 import { distanceKmSchema } from './geo';
 import { memberSchema, MIN_AGE } from './members';
+import { nextOffsetSchema, offsetQuerySchema, wholeNumberSchema } from './paging';
 import { type ErrorKinds, idParamsSchema, idSchema, type Routes } from './route';
 
 export const PEOPLE_LIMITS = {
@@ -20,24 +21,13 @@ export const PEOPLE_LIMITS = {
 
 const { age, distanceKm } = PEOPLE_LIMITS;
 
-function wholeNumberSchema(min: number, max: number): z.ZodCoercedNumber<number> {
-  const problem = `Choose a whole number from ${min} to ${max}`;
-  return z.coerce.number<number>(problem).int(problem).min(min, problem).max(max, problem);
-}
-
-const offsetSchema = wholeNumberSchema(0, 1_000_000).default(0);
-
-/** The `offset` of the next page, or null on the last. */
-const nextOffsetSchema = z.number().int().nullable();
-
-const peopleQuerySchema = z
-  .object({
+const peopleQuerySchema = offsetQuerySchema
+  .extend({
     distanceKm: wholeNumberSchema(distanceKm.min, distanceKm.max).default(distanceKm.max),
     minAge: wholeNumberSchema(age.min, age.max).default(age.min),
     maxAge: wholeNumberSchema(age.min, age.max).default(age.max),
     /** A member matches with any one of these. */
     interests: categoryListSchema,
-    offset: offsetSchema,
   })
   .refine(({ minAge, maxAge }) => minAge <= maxAge, {
     path: ['maxAge'],
@@ -112,7 +102,7 @@ export const peopleRoutes = {
     path: '/me/visitors',
     summary: 'Who opened the member’s profile, newest first. A free member gets only the number',
     access: 'member',
-    query: z.object({ offset: offsetSchema }),
+    query: offsetQuerySchema,
     reply: visitorsPageSchema,
   },
 } as const satisfies Routes;

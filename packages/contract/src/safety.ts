@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { memberSchema } from './members';
+import { nextOffsetSchema, offsetQuerySchema } from './paging';
 import { type ErrorKinds, idSchema, type Routes } from './route';
 import { paragraphSchema } from './text';
 
@@ -37,8 +38,10 @@ export const safetyRoutes = {
     path: '/blocks',
     summary: 'The members whom this member has blocked, newest first',
     access: 'member',
+    query: offsetQuerySchema,
     reply: z.object({
       blocked: z.array(z.object({ member: memberSchema, blockedAt: z.iso.datetime() })),
+      nextOffset: nextOffsetSchema,
     }),
   },
   unblockMember: {

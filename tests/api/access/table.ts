@@ -112,6 +112,7 @@ export const ROUTES = {
   getVisitors: [MEMBERS],
   getFriends: [MEMBERS],
   getFriendRequests: [MEMBERS],
+  getFriendCounts: [MEMBERS],
   requestFriend: [MEMBERS, toTheAsker],
   acceptFriend: [{ ...MEMBERS, stranger: 'friend_request_gone' }, theAsker],
   declineFriend: [MEMBERS, theAsker],

@@ -1,6 +1,6 @@
 import { api } from '@hereabouts/contract';
 import { beforeEach, expect, test } from 'vitest';
-import { askToBeFriends } from '../../support/people';
+import { askToBeFriends, friendRequestsOf } from '../../support/people';
 import { DAY } from '../../support/time';
 import { setUpWorld } from '../world';
 
@@ -16,7 +16,7 @@ async function askStrangers(member, count) {
   return Promise.allSettled(strangers.map((stranger) => askToBeFriends(member, stranger)));
 }
 
-const requestsLeftOf = async (member) => (await member.call(api.getFriendRequests)).requestsLeft;
+const requestsLeftOf = async (member) => (await member.call(api.getFriendCounts)).requestsLeft;
 
 test('the eleventh request in a week is refused with 402', async () => {
   await askStrangers(sam, 10);
@@ -68,8 +68,6 @@ test('a premium member has no limit', async () => {
 
   await askStrangers(premium, 12);
 
-  expect(await premium.call(api.getFriendRequests)).toMatchObject({
-    sent: { length: 12 },
-    requestsLeft: null,
-  });
+  expect(await friendRequestsOf(premium, 'sent')).toHaveLength(12);
+  expect(await requestsLeftOf(premium)).toBeNull();
 });

@@ -1,6 +1,12 @@
 import { api, appPaths } from '@hereabouts/contract';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { askToBeFriends, openProfile, setUserColumns } from '../../support/people';
+import {
+  askToBeFriends,
+  friendRequestsOf,
+  friendsOf,
+  openProfile,
+  setUserColumns,
+} from '../../support/people';
 import { DAY } from '../../support/time';
 import { setUpWorld } from '../world';
 
@@ -26,12 +32,8 @@ describe('a request', () => {
   test('is listed once on either side, however often it is sent', async () => {
     await Promise.all([askToBeFriends(sam, maya), askToBeFriends(sam, maya)]);
 
-    expect((await sam.call(api.getFriendRequests)).sent).toMatchObject([
-      { member: { id: maya.id } },
-    ]);
-    expect((await maya.call(api.getFriendRequests)).received).toMatchObject([
-      { member: { id: sam.id } },
-    ]);
+    expect(await friendRequestsOf(sam, 'sent')).toMatchObject([{ member: { id: maya.id } }]);
+    expect(await friendRequestsOf(maya, 'received')).toMatchObject([{ member: { id: sam.id } }]);
   });
 
   test('gives one notice, even if it is cancelled and sent again', async () => {
@@ -59,17 +61,14 @@ describe('a request', () => {
   test('sent at the moment that its sender deletes their account is not left behind', async () => {
     await Promise.allSettled([sam.call(api.deleteMe), askToBeFriends(sam, maya)]);
 
-    expect(await maya.call(api.getFriendRequests)).toMatchObject({ received: [] });
+    expect(await friendRequestsOf(maya, 'received')).toEqual([]);
   });
 
   test('that crosses another at the same moment makes a friendship', async () => {
     await Promise.all([askToBeFriends(sam, maya), askToBeFriends(maya, sam)]);
 
-    expect(await sam.call(api.getFriendRequests)).toMatchObject({
-      friendCount: 1,
-      received: [],
-      sent: [],
-    });
+    expect(await sam.call(api.getFriendCounts)).toMatchObject({ friendCount: 1, receivedCount: 0 });
+    expect(await friendRequestsOf(sam, 'sent')).toEqual([]);
   });
 });
 
@@ -154,7 +153,7 @@ describe('friends', () => {
   test('are listed by name, whatever its case', async () => {
     await sam.befriend(await world.member({ displayName: 'amara' }));
 
-    const { friends } = await sam.call(api.getFriends);
+    const friends = await friendsOf(sam);
 
     expect(friends.map(({ member }) => member.displayName)).toEqual(['amara', 'Maya']);
   });
@@ -162,8 +161,8 @@ describe('friends', () => {
   test('who are suspended are neither listed nor counted', async () => {
     await setUserColumns(world, maya, { suspended: true });
 
-    expect(await sam.call(api.getFriends)).toEqual({ friends: [] });
-    expect(await sam.call(api.getFriendRequests)).toMatchObject({ friendCount: 0 });
+    expect(await friendsOf(sam)).toEqual([]);
+    expect(await sam.call(api.getFriendCounts)).toMatchObject({ friendCount: 0 });
   });
 
   test('have a direct chat', async () => {

@@ -1,4 +1,4 @@
-import { api, JOINING_LIMITS } from '@hereabouts/contract';
+import { api, PAGE_SIZE } from '@hereabouts/contract';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { DAY, HOUR } from '../../support/time';
 import { setUpWorld } from '../world';
@@ -109,7 +109,7 @@ describe('the guest list', () => {
   });
 
   test('a long list comes in pages that hold everyone once', async () => {
-    const crowd = await world.members(JOINING_LIMITS.pageSize);
+    const crowd = await world.members(PAGE_SIZE);
     await Promise.all(crowd.map((member) => member.join(event)));
 
     const first = await readGuests();

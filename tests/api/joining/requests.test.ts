@@ -104,7 +104,7 @@ describe('answering', () => {
     await fillEvent();
 
     await expect(host.approve(event, guest)).rejects.toMatchObject({
-      status: 404,
+      status: 410,
       code: 'join_request_gone',
     });
   });

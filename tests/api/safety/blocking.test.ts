@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { api } from '@hereabouts/contract';
 import { beforeEach, expect, test } from 'vitest';
 import { eventWith } from '../../support/chat';
+import { friendRequestsOf, openProfile } from '../../support/people';
 import { unblock } from '../../support/safety';
 import { setUpWorld } from '../world';
-import { profileOf } from './views';
 
 const world = setUpWorld();
 let member, other;
@@ -104,7 +104,7 @@ test('unblocking shows the profile again, and restores no friendship or seat', a
 
   await unblock(member, other);
 
-  expect(await profileOf(other, member)).toMatchObject({
+  expect(await openProfile(member, other)).toMatchObject({
     friendship: 'none',
     events: [{ participation: 'left' }],
   });
@@ -116,7 +116,7 @@ test('unblocking restores no friend request', async () => {
 
   await unblock(member, other);
 
-  expect((await member.call(api.getFriendRequests)).received).toEqual([]);
+  expect(await friendRequestsOf(member, 'received')).toEqual([]);
 });
 
 test('the blocked member cannot lift the block', async () => {
@@ -124,5 +124,5 @@ test('the blocked member cannot lift the block', async () => {
 
   await unblock(other, member);
 
-  await expect(profileOf(member, other)).rejects.toMatchObject({ status: 404 });
+  await expect(openProfile(other, member)).rejects.toMatchObject({ status: 404 });
 });

@@ -1,9 +1,10 @@
 import { api } from '@hereabouts/contract';
 import { beforeEach, expect, test } from 'vitest';
 import { eventWith } from '../../support/chat';
+import { openProfile } from '../../support/people';
 import { review, reviewFirstSelfie, selfiesFor, sendSelfie } from '../../support/safety';
 import { setUpWorld } from '../world';
-import { photoFilesIn, profileOf } from './views';
+import { photoFilesIn } from './views';
 
 const world = setUpWorld();
 let member, moderator;
@@ -70,7 +71,7 @@ test('the badge shows on the profile, in People, on events and on messages', asy
 
   const event = await eventWith(member);
   const appearances = [
-    await profileOf(member, moderator),
+    await openProfile(moderator, member),
     (await moderator.call(api.getPeople)).people[0],
     event.host,
     (await member.send(event.conversationId, 'Hello')).sender,

@@ -2,10 +2,6 @@ import { readdir } from 'node:fs/promises';
 import { api } from '@hereabouts/contract';
 import { chatsOf } from '../../support/chat';
 
-export function profileOf({ id }, viewer) {
-  return viewer.call(api.getMember, { params: { id } });
-}
-
 export async function idsInPeople(viewer) {
   const { people } = await viewer.call(api.getPeople, { query: {} });
   return people.map(({ id }) => id);

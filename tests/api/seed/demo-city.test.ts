@@ -64,10 +64,10 @@ describe.each(TEST_LOGINS)('$label', ({ email }) => {
   });
 
   test('has friends, and a friend request to answer', async () => {
-    const { friendCount, received } = await member.call(api.getFriendRequests);
+    const { friendCount, receivedCount } = await member.call(api.getFriendCounts);
 
     expect(friendCount).toBeGreaterThan(3);
-    expect(received).not.toEqual([]);
+    expect(receivedCount).toBeGreaterThan(0);
   });
 
   test('has had visitors this week', async () => {

@@ -1,13 +1,12 @@
 import { api, type Friend } from '@hereabouts/contract';
-import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Card } from '../../components/card';
 import { EmptyState } from '../../components/empty-state';
 import { IconButton } from '../../components/icon-button';
-import { List } from '../../components/list';
-import { Loaded } from '../../components/loaded';
 import { MemberRow } from '../../components/member-row';
+import { PagedList } from '../../components/paged-list';
 import { goTo, goToTab } from '../../core/navigate';
+import { usePages } from '../../core/pages';
 import { queryFor } from '../../core/queries';
 
 export const FIND_PEOPLE = { label: 'See who’s nearby', onPress: (): void => goToTab('People') };
@@ -29,25 +28,21 @@ function FriendRow({ member, conversationId }: Friend): ReactNode {
 }
 
 export function FriendList(): ReactNode {
-  const query = useQuery(queryFor(api.getFriends));
+  const query = usePages((offset) => queryFor(api.getFriends, { query: { offset } }));
   return (
-    <Loaded query={query}>
-      {({ friends }) => (
-        <List
-          data={friends}
-          keyExtractor={({ member }) => member.id}
-          renderItem={({ item }) => <FriendRow {...item} />}
-          empty={
-            <EmptyState
-              icon="people"
-              title="No friends yet"
-              body="Friends can message each other, and stand out on the events they join."
-              action={FIND_PEOPLE}
-            />
-          }
-          onRefresh={query.refetch}
+    <PagedList
+      query={query}
+      toRows={(pages) => pages.flatMap(({ friends }) => friends)}
+      keyExtractor={({ member }) => member.id}
+      renderItem={({ item }) => <FriendRow {...item} />}
+      empty={
+        <EmptyState
+          icon="people"
+          title="No friends yet"
+          body="Friends can message each other, and stand out on the events they join."
+          action={FIND_PEOPLE}
         />
-      )}
-    </Loaded>
+      }
+    />
   );
 }

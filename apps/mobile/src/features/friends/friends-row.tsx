@@ -1,4 +1,4 @@
-import { api, type FriendRequests } from '@hereabouts/contract';
+import { api, type FriendCounts } from '@hereabouts/contract';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { CountBadge } from '../../components/count-badge';
@@ -7,21 +7,21 @@ import { goTo } from '../../core/navigate';
 import { queryFor } from '../../core/queries';
 import { counted, dotted } from '../../core/words';
 
-function describeFriends({ friendCount, received }: FriendRequests): string {
+function describeFriends({ friendCount, receivedCount }: FriendCounts): string {
   return dotted(
     friendCount > 0 ? counted(friendCount, 'friend') : 'None yet',
-    received.length > 0 && counted(received.length, 'request'),
+    receivedCount > 0 && counted(receivedCount, 'request'),
   );
 }
 
 export function FriendsRow(): ReactNode {
-  const { data } = useQuery(queryFor(api.getFriendRequests));
+  const { data } = useQuery(queryFor(api.getFriendCounts));
   return (
     <Row
       icon="people"
       title="Friends"
       caption={data && describeFriends(data)}
-      trailing={<CountBadge count={data?.received.length ?? 0} />}
+      trailing={<CountBadge count={data?.receivedCount ?? 0} />}
       onPress={() => goTo('Friends')}
     />
   );

@@ -1,12 +1,11 @@
-import { api, type FriendRequest } from '@hereabouts/contract';
-import { useQuery } from '@tanstack/react-query';
+import { api, type FriendRequest, type RequestDirection } from '@hereabouts/contract';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/button';
 import { Card } from '../../components/card';
 import { EmptyState } from '../../components/empty-state';
-import { List } from '../../components/list';
-import { Loaded } from '../../components/loaded';
 import { MemberRow } from '../../components/member-row';
+import { PagedList } from '../../components/paged-list';
+import { usePages } from '../../core/pages';
 import { queryFor } from '../../core/queries';
 import { counted } from '../../core/words';
 import { AnswerButtons } from './answer-buttons';
@@ -55,22 +54,20 @@ const DIRECTIONS = {
   },
 };
 
-export function RequestList({ direction }: { direction: keyof typeof DIRECTIONS }): ReactNode {
-  const query = useQuery(queryFor(api.getFriendRequests));
+export function RequestList({ direction }: { direction: RequestDirection }): ReactNode {
+  const query = usePages((offset) =>
+    queryFor(api.getFriendRequests, { query: { direction, offset } }),
+  );
   const { RequestRow, ...whenEmpty } = DIRECTIONS[direction];
 
   return (
-    <Loaded query={query}>
-      {(requests) => (
-        <List
-          data={requests[direction]}
-          keyExtractor={({ member }) => member.id}
-          // The key stops a recycled row from inheriting another's answer in progress.
-          renderItem={({ item }) => <RequestRow key={item.member.id} {...item} />}
-          empty={<EmptyState icon="person-add" action={FIND_PEOPLE} {...whenEmpty} />}
-          onRefresh={query.refetch}
-        />
-      )}
-    </Loaded>
+    <PagedList
+      query={query}
+      toRows={(pages) => pages.flatMap(({ requests }) => requests)}
+      keyExtractor={({ member }) => member.id}
+      // The key stops a recycled row from inheriting another's answer in progress.
+      renderItem={({ item }) => <RequestRow key={item.member.id} {...item} />}
+      empty={<EmptyState icon="person-add" action={FIND_PEOPLE} {...whenEmpty} />}
+    />
   );
 }

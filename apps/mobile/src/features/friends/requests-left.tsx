@@ -6,7 +6,7 @@ import { queryFor } from '../../core/queries';
 
 /** Draws nothing for a premium member. */
 export function RequestsLeft(): ReactNode {
-  const left = useQuery(queryFor(api.getFriendRequests)).data?.requestsLeft ?? null;
+  const left = useQuery(queryFor(api.getFriendCounts)).data?.requestsLeft ?? null;
   if (left === null) return null;
   return (
     <Text variant="small" tone="muted" centered>

@@ -3,5 +3,5 @@ import { useQuery } from '@tanstack/react-query';
 import { queryFor } from '../../core/queries';
 
 export function useFriendRequestCount(): number {
-  return useQuery(queryFor(api.getFriendRequests)).data?.received.length ?? 0;
+  return useQuery(queryFor(api.getFriendCounts)).data?.receivedCount ?? 0;
 }

@@ -3,7 +3,7 @@ import { useServerEvent } from '../../core/live';
 import { refresh } from '../../core/queries';
 
 export function refreshFriendships(): Promise<void> {
-  return refresh(api.getFriends, api.getFriendRequests, api.getMember);
+  return refresh(api.getFriends, api.getFriendRequests, api.getFriendCounts, api.getMember);
 }
 
 export function useFriendSync(): void {

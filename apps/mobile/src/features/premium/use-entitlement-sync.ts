@@ -14,7 +14,7 @@ function reloadWhenPremiumChanges(): () => void {
     for (const { path } of [api.getPeople, api.getVisitors]) {
       void queryClient.resetQueries({ queryKey: [path] });
     }
-    void refresh(api.getFriendRequests);
+    void refresh(api.getFriendCounts);
   });
 }
 

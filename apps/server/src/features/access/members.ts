@@ -1,4 +1,4 @@
-import type { Member } from '@hereabouts/contract';
+import type { Category, Member } from '@hereabouts/contract';
 import { type Expression, type RawBuilder, sql } from 'kysely';
 
 /** A member's id, or a column that holds one: `sql.ref('conversationMembers.userId')`. */
@@ -33,6 +33,14 @@ export function canSeeMember(viewerId: MemberId, column: string): RawBuilder<boo
 export function isFriendOf(viewerId: MemberId, column: string): RawBuilder<boolean> {
   return sql`exists (
     select from friendships as mine where mine.user_id = ${viewerId} and mine.friend_id = ${sql.ref(column)}
+  )`;
+}
+
+/** For a row of `users`, those of its interests that the viewer has too. */
+export function interestsSharedWith(viewerId: string): RawBuilder<Category[]> {
+  return sql`array(
+    select interest from unnest(users.interests) as interest
+    where array[interest] <@ (select own.interests from users as own where own.id = ${viewerId})
   )`;
 }
 

@@ -1,16 +1,8 @@
 import { appPaths } from '@hereabouts/contract';
 import type { Context } from '../../core/context';
+import { nameOf } from '../notices/name-of';
 import { notify } from '../notices/notify';
 import type { Link } from './pair';
-
-async function nameOf(ctx: Context, userId: string): Promise<string> {
-  const { displayName } = await ctx.db
-    .selectFrom('users')
-    .select('displayName')
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
-  return displayName;
-}
 
 export async function tellOfRequest(tx: Context, link: Link): Promise<void> {
   const body = `${await nameOf(tx, link.requesterId)} wants to be friends.`;

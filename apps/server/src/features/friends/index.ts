@@ -3,6 +3,7 @@ import { type Context, inTransaction } from '../../core/context';
 import type { Feature } from '../../core/feature';
 import { route } from '../../core/route';
 import { acceptRequest, cancelRequest, declineRequest } from './answer-request';
+import { readFriendCounts } from './counts';
 import { endFriendship } from './end-friendships';
 import { listFriends, listRequests } from './lists';
 import { sendRequest } from './send-request';
@@ -16,10 +17,9 @@ async function changeFriendship(
 
 export const friends: Feature = {
   routes: [
-    route(api.getFriends, async (ctx, { viewer }) => ({
-      friends: await listFriends(ctx, viewer.id),
-    })),
-    route(api.getFriendRequests, (ctx, { viewer }) => listRequests(ctx, viewer)),
+    route(api.getFriends, (ctx, { viewer, query }) => listFriends(ctx, viewer.id, query.offset)),
+    route(api.getFriendRequests, (ctx, { viewer, query }) => listRequests(ctx, viewer.id, query)),
+    route(api.getFriendCounts, (ctx, { viewer }) => readFriendCounts(ctx, viewer)),
     route(api.requestFriend, (ctx, { viewer, body }) =>
       changeFriendship(ctx, (tx) => sendRequest(tx, viewer, body.userId)),
     ),

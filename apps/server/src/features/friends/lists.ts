@@ -1,14 +1,21 @@
-import type { Friend, FriendRequest, FriendRequests } from '@hereabouts/contract';
+import { type api, PAGE_SIZE, type ReplyOf, type RequestDirection } from '@hereabouts/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../core/context';
-import type { Viewer } from '../../core/sessions';
+import { readPage } from '../../core/paging';
 import { directChatWith, mutualFriendCount } from '../access/friends';
 import { canSeeMember, memberJson } from '../access/members';
-import { countRequestsLeft } from './allowance';
-import type { Link } from './pair';
 
-export function listFriends(ctx: Context, viewerId: string): Promise<Friend[]> {
-  return ctx.db
+const SIDES = {
+  received: { own: 'addresseeId', other: 'requesterId' },
+  sent: { own: 'requesterId', other: 'addresseeId' },
+} as const;
+
+export async function listFriends(
+  ctx: Context,
+  viewerId: string,
+  offset: number,
+): Promise<ReplyOf<typeof api.getFriends>> {
+  const friends = ctx.db
     .selectFrom('friendships')
     .innerJoin('users', 'users.id', 'friendships.friendId')
     .select(memberJson('users').as('member'))
@@ -16,43 +23,27 @@ export function listFriends(ctx: Context, viewerId: string): Promise<Friend[]> {
     .where('friendships.userId', '=', viewerId)
     .where(canSeeMember(viewerId, 'users.id'))
     .orderBy(sql`lower(users.display_name)`)
-    .orderBy('users.id')
-    .execute();
+    .orderBy('users.id');
+  const { rows, nextOffset } = await readPage(friends, { offset, pageSize: PAGE_SIZE });
+  return { friends: rows, nextOffset };
 }
 
-async function countFriends(ctx: Context, viewerId: string): Promise<number> {
-  const { count } = await ctx.db
-    .selectFrom('friendships')
-    .select((eb) => eb.fn.countAll<number>().as('count'))
-    .where('userId', '=', viewerId)
-    .where(canSeeMember(viewerId, 'friendships.friendId'))
-    .executeTakeFirstOrThrow();
-  return count;
-}
-
-function listWaiting(
+export async function listRequests(
   ctx: Context,
   viewerId: string,
-  sides: { own: keyof Link; other: keyof Link },
-): Promise<FriendRequest[]> {
-  return ctx.db
+  { direction, offset }: { direction: RequestDirection; offset: number },
+): Promise<ReplyOf<typeof api.getFriendRequests>> {
+  const { own, other } = SIDES[direction];
+  const waiting = ctx.db
     .selectFrom('friendLinks')
-    .innerJoin('users', 'users.id', sides.other)
+    .innerJoin('users', 'users.id', other)
     .select(memberJson('users').as('member'))
     .select(mutualFriendCount(viewerId, 'users.id').as('mutualFriendCount'))
-    .where(sides.own, '=', viewerId)
+    .where(own, '=', viewerId)
     .where('state', '=', 'pending')
     .where(canSeeMember(viewerId, 'users.id'))
     .orderBy('friendLinks.createdAt', 'desc')
-    .execute();
-}
-
-export async function listRequests(ctx: Context, viewer: Viewer): Promise<FriendRequests> {
-  const [received, sent, friendCount, requestsLeft] = await Promise.all([
-    listWaiting(ctx, viewer.id, { own: 'addresseeId', other: 'requesterId' }),
-    listWaiting(ctx, viewer.id, { own: 'requesterId', other: 'addresseeId' }),
-    countFriends(ctx, viewer.id),
-    countRequestsLeft(ctx, viewer),
-  ]);
-  return { received, sent, friendCount, requestsLeft };
+    .orderBy('users.id');
+  const { rows, nextOffset } = await readPage(waiting, { offset, pageSize: PAGE_SIZE });
+  return { requests: rows, nextOffset };
 }

@@ -4,8 +4,8 @@ import type { Context } from '../../core/context';
 import { emitToMembers } from '../../core/live';
 import { invalidField, Refusal } from '../../core/refusal';
 import type { Viewer } from '../../core/sessions';
-import { countRequestsLeft } from './allowance';
 import { makeFriends } from './answer-request';
+import { countRequestsLeft } from './counts';
 import { tellOfRequest } from './friend-notices';
 import { lockFriendship } from './pair';
 

@@ -1,12 +1,12 @@
-import { ageAt, type api, type ReplyOf } from '@hereabouts/contract';
+import { ageAt, type api, PAGE_SIZE, type ReplyOf } from '@hereabouts/contract';
 import type { NotNull } from 'kysely';
 import type { Context } from '../../core/context';
+import { readPage } from '../../core/paging';
 import { Refusal } from '../../core/refusal';
 import type { Viewer } from '../../core/sessions';
 import { mutualFriendCount } from '../access/friends';
-import { canSeeMember, isFriendOf, memberJson } from '../access/members';
+import { canSeeMember, interestsSharedWith, isFriendOf, memberJson } from '../access/members';
 import { readEvent } from '../events/event-view';
-import { readPage } from './page';
 
 export async function listRequests(
   ctx: Context,
@@ -21,10 +21,9 @@ export async function listRequests(
   const waiting = ctx.db
     .selectFrom('participations')
     .innerJoin('users', 'users.id', 'participations.userId')
-    .innerJoin('users as host', (join) => join.on('host.id', '=', host.id))
-    .select(['note', 'updatedAt', 'users.birthDate', 'users.interests'])
+    .select(['note', 'updatedAt', 'users.birthDate'])
     .select([
-      'host.interests as hostInterests',
+      interestsSharedWith(host.id).as('sharedInterests'),
       memberJson('users').as('member'),
       mutualFriendCount(host.id, 'users.id').as('mutualFriendCount'),
     ])
@@ -35,15 +34,12 @@ export async function listRequests(
     .$narrowType<{ birthDate: NotNull }>()
     .orderBy('updatedAt')
     .orderBy('users.id');
-  const { rows, nextOffset } = await readPage(waiting, offset);
+  const { rows, nextOffset } = await readPage(waiting, { offset, pageSize: PAGE_SIZE });
 
-  const requests = rows.map((row) => ({
-    member: row.member,
-    age: ageAt(row.birthDate, ctx.now()),
-    sharedInterests: row.interests.filter((interest) => row.hostInterests.includes(interest)),
-    mutualFriendCount: row.mutualFriendCount,
-    note: row.note,
-    requestedAt: row.updatedAt.toISOString(),
+  const requests = rows.map(({ birthDate, updatedAt, ...request }) => ({
+    ...request,
+    age: ageAt(birthDate, ctx.now()),
+    requestedAt: updatedAt.toISOString(),
   }));
   return { requests, nextOffset };
 }
@@ -69,6 +65,6 @@ export async function listParticipants(
     .orderBy('isFriend', 'desc')
     .orderBy('updatedAt')
     .orderBy('users.id');
-  const { rows, nextOffset } = await readPage(going, offset);
+  const { rows, nextOffset } = await readPage(going, { offset, pageSize: PAGE_SIZE });
   return { participants: rows, nextOffset };
 }

@@ -5,7 +5,7 @@ import type { Viewer } from '../../core/sessions';
 import { readEvent } from '../events/event-view';
 import { lockHostedEvent } from '../events/lock';
 import { requireScheduled } from '../events/status';
-import { tellOfApproval, tellOfDecline, tellOfRemoval } from './notices';
+import { tellOfApproval, tellOfDecline, tellOfRemoval } from './joining-notices';
 import { findStanding, hasSeatOrRequest, moveTo, type Standing } from './participation';
 
 type Decision = (tx: Context, guest: Standing) => Promise<void>;

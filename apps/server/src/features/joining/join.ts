@@ -4,10 +4,11 @@ import { type Context, inTransaction } from '../../core/context';
 import { Refusal } from '../../core/refusal';
 import type { Viewer } from '../../core/sessions';
 import { canSeeEvent } from '../access/events';
+import { lockViewer } from '../access/lock-member';
 import { readEvent } from '../events/event-view';
 import { lockEvent } from '../events/lock';
 import { requireScheduled } from '../events/status';
-import { tellHostOfRequest } from './notices';
+import { tellHostOfRequest } from './joining-notices';
 import { findStanding, hasSeatOrRequest, moveTo } from './participation';
 
 const selectSeats = compileOnce((db, viewerId: string, eventId: string) =>
@@ -30,20 +31,9 @@ async function isPlainlyFull(ctx: Context, viewer: Viewer, eventId: string): Pro
   return event.state === null && isFull(event);
 }
 
-/** Waits for `releaseSeats`, so that a join cannot slip past a block, suspension or deletion. */
-async function holdMember(tx: Context, userId: string): Promise<void> {
-  const member = await tx.db
-    .selectFrom('users')
-    .select(['suspended', 'deletedAt'])
-    .where('id', '=', userId)
-    .forShare()
-    .executeTakeFirstOrThrow();
-  if (member.deletedAt) throw new Refusal('signed_out');
-  if (member.suspended) throw new Refusal('suspended');
-}
-
 async function joinOrAsk(tx: Context, viewer: Viewer, eventId: string): Promise<void> {
-  await holdMember(tx, viewer.id);
+  // So that a join cannot slip past a block, suspension or deletion.
+  await lockViewer(tx, viewer);
   const event = await lockEvent(tx, viewer, eventId);
   requireScheduled(event, tx.now());
 

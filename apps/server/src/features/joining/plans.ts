@@ -1,9 +1,9 @@
-import type { api, PlanPeriod, ReplyOf } from '@hereabouts/contract';
+import { type api, PAGE_SIZE, type PlanPeriod, type ReplyOf } from '@hereabouts/contract';
 import type { Context } from '../../core/context';
+import { readPage } from '../../core/paging';
 import type { Viewer } from '../../core/sessions';
 import { canSeeEvent } from '../access/events';
 import { readEvents } from '../events/event-view';
-import { readPage } from './page';
 
 const PERIODS = {
   // A "no" stays listed until the event is over, for a member who missed its notice.
@@ -42,7 +42,7 @@ export async function listPlans(
     .orderBy('events.id');
 
   const [{ rows, nextOffset }, waitingRequestCount] = await Promise.all([
-    readPage(plans, offset),
+    readPage(plans, { offset, pageSize: PAGE_SIZE }),
     countWaitingRequests(ctx, viewer.id),
   ]);
   const eventIds = rows.map(({ id }) => id);

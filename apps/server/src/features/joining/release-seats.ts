@@ -1,27 +1,16 @@
 import type { Context } from '../../core/context';
-import { isAnyOf } from '../../core/sql';
 import { findStanding, hasSeatOrRequest, moveTo } from './participation';
 
 /**
  * Takes a member out of the upcoming and running events where they are a guest, and withdraws
  * their requests: all of them, or those of one host. A declined or removed member stays so.
- *
- * It locks members, then events, as a join does. Call it before anything else locks an event.
+ * The caller has locked the member, which holds back their joins.
  */
 export async function releaseSeats(
   tx: Context,
   userId: string,
   { hostId }: { hostId?: string } = {},
 ): Promise<void> {
-  // Waits for a join that is under way, and holds back later ones until the commit.
-  await tx.db
-    .selectFrom('users')
-    .select('id')
-    .where(isAnyOf('id', hostId ? [userId, hostId] : [userId]))
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
-
   let events = tx.db
     .selectFrom('events')
     .innerJoin('participations', 'participations.eventId', 'events.id')

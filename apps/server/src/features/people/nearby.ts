@@ -1,6 +1,5 @@
 import {
   ageAt,
-  type Category,
   PEOPLE_LIMITS,
   type PeoplePage,
   type PeopleQuery,
@@ -9,10 +8,11 @@ import {
 } from '@hereabouts/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../core/context';
+import { toPage } from '../../core/paging';
 import type { Viewer } from '../../core/sessions';
 import { isAnyOf } from '../../core/sql';
 import { mutualFriendCount } from '../access/friends';
-import { memberJson } from '../access/members';
+import { interestsSharedWith, memberJson } from '../access/members';
 import { countPeople, isBoosted, rankPeople } from './ranking';
 
 const { pageSize, freeRows, lockedCount } = PEOPLE_LIMITS;
@@ -22,12 +22,12 @@ async function readPeople(ctx: Context, viewer: Viewer, userIds: string[]): Prom
   const rows = await ctx.db
     .selectFrom('users')
     .innerJoin('presence', 'presence.userId', 'users.id')
-    .select(['presence.birthDate', 'presence.position', 'users.interests', 'users.hideDistance'])
+    .select(['presence.birthDate', 'presence.position', 'users.hideDistance'])
     .select([
       memberJson('users').as('member'),
       mutualFriendCount(viewer.id, 'users.id').as('mutualFriendCount'),
       sql<boolean>`${isBoosted(now)} is true`.as('boosted'),
-      sql<Category[]>`(select interests from users where id = ${viewer.id})`.as('ownInterests'),
+      interestsSharedWith(viewer.id).as('sharedInterests'),
     ])
     .where(isAnyOf('users.id', userIds))
     .orderBy(sql`array_position(${userIds}::uuid[], users.id)`)
@@ -37,7 +37,7 @@ async function readPeople(ctx: Context, viewer: Viewer, userIds: string[]): Prom
     ...row.member,
     age: ageAt(row.birthDate, now),
     distanceKm: row.hideDistance ? null : roundedDistanceKm(viewer.position, row.position),
-    sharedInterests: row.interests.filter((interest) => row.ownInterests.includes(interest)),
+    sharedInterests: row.sharedInterests,
     mutualFriendCount: row.mutualFriendCount,
     boosted: row.boosted,
   }));
@@ -54,8 +54,8 @@ export async function listPeople(
 
   if (viewer.isPremium) {
     const ids = await rankPeople(ctx, search, { offset, limit: pageSize + 1 });
-    const people = await readPeople(ctx, viewer, ids.slice(0, pageSize));
-    return { ...page, people, nextOffset: ids.length > pageSize ? offset + pageSize : null };
+    const { rows, nextOffset } = toPage(ids, { offset, pageSize });
+    return { ...page, people: await readPeople(ctx, viewer, rows), nextOffset };
   }
 
   const [ids, count] = await Promise.all([

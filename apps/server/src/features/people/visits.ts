@@ -1,8 +1,9 @@
-import { PEOPLE_LIMITS, type Visit, type VisitorsPage } from '@hereabouts/contract';
+import { PEOPLE_LIMITS, type VisitorsPage } from '@hereabouts/contract';
 import { subHours } from 'date-fns';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Context } from '../../core/context';
 import type { Job } from '../../core/jobs';
+import { readPage } from '../../core/paging';
 import type { Viewer } from '../../core/sessions';
 import type { Tables } from '../../core/tables';
 import { canSeeMember, memberJson } from '../access/members';
@@ -32,18 +33,6 @@ function visitsTo(
     .where(canSeeMember(viewerId, 'profileVisits.visitorId'));
 }
 
-async function readVisits(ctx: Context, viewerId: string, offset: number): Promise<Visit[]> {
-  const rows = await visitsTo(ctx, viewerId, visitDays)
-    .innerJoin('users', 'users.id', 'visitorId')
-    .select([memberJson('users').as('member'), 'visitedAt'])
-    .orderBy('visitedAt', 'desc')
-    .orderBy('visitorId')
-    .offset(offset)
-    .limit(pageSize + 1)
-    .execute();
-  return rows.map(({ member, visitedAt }) => ({ member, visitedAt: visitedAt.toISOString() }));
-}
-
 export async function listVisitors(
   ctx: Context,
   viewer: Viewer,
@@ -52,13 +41,16 @@ export async function listVisitors(
   const { weekCount } = await visitsTo(ctx, viewer.id, 7)
     .select((eb) => eb.fn.count<number>('visitorId').distinct().as('weekCount'))
     .executeTakeFirstOrThrow();
-  const visits = viewer.isPremium ? await readVisits(ctx, viewer.id, offset) : [];
+  if (!viewer.isPremium) return { visitors: [], weekCount, nextOffset: null };
 
-  return {
-    visitors: visits.slice(0, pageSize),
-    weekCount,
-    nextOffset: visits.length > pageSize ? offset + pageSize : null,
-  };
+  const visits = visitsTo(ctx, viewer.id, visitDays)
+    .innerJoin('users', 'users.id', 'visitorId')
+    .select([memberJson('users').as('member'), 'visitedAt'])
+    .orderBy('visitedAt', 'desc')
+    .orderBy('visitorId');
+  const { rows, nextOffset } = await readPage(visits, { offset, pageSize });
+  const visitors = rows.map((row) => ({ ...row, visitedAt: row.visitedAt.toISOString() }));
+  return { visitors, weekCount, nextOffset };
 }
 
 export const forgetOldVisits: Job<void> = {

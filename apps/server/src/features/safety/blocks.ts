@@ -1,6 +1,7 @@
-import type { api, ReplyOf } from '@hereabouts/contract';
+import { type api, PAGE_SIZE, type ReplyOf } from '@hereabouts/contract';
 import { type Context, inTransaction } from '../../core/context';
 import { emitToMembers } from '../../core/live';
+import { readPage } from '../../core/paging';
 import { Refusal } from '../../core/refusal';
 import { lockMembers } from '../access/lock-member';
 import { memberJson } from '../access/members';
@@ -41,15 +42,17 @@ export async function unblock(ctx: Context, blockerId: string, blockedId: string
 export async function listBlocked(
   ctx: Context,
   blockerId: string,
+  offset: number,
 ): Promise<ReplyOf<typeof api.listBlocked>> {
-  const rows = await ctx.db
+  const blocked = ctx.db
     .selectFrom('blocks')
     .innerJoin('users', 'users.id', 'blocks.blockedId')
     .select([memberJson('users').as('member'), 'blocks.createdAt'])
     .where('blockerId', '=', blockerId)
     .where('users.deletedAt', 'is', null)
     .orderBy('blocks.createdAt', 'desc')
-    .execute();
+    .orderBy('users.id');
+  const { rows, nextOffset } = await readPage(blocked, { offset, pageSize: PAGE_SIZE });
 
   return {
     // The block hides their photos too.
@@ -57,5 +60,6 @@ export async function listBlocked(
       member: { ...member, photoUrl: null },
       blockedAt: createdAt.toISOString(),
     })),
+    nextOffset,
   };
 }

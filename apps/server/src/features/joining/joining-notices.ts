@@ -3,17 +3,9 @@ import { appPaths, type Notice } from '@hereabouts/contract';
 import { format } from 'date-fns';
 import type { Context } from '../../core/context';
 import type { EventRow } from '../../core/tables/events';
+import { nameOf } from '../notices/name-of';
 import { notify } from '../notices/notify';
 import type { Standing } from './participation';
-
-async function nameOf(tx: Context, userId: string): Promise<string> {
-  const { displayName } = await tx.db
-    .selectFrom('users')
-    .select('displayName')
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
-  return displayName;
-}
 
 /** A declined or removed member is an outsider, so a private event is named only by its day. */
 function nameForOutsider(event: EventRow): string {
