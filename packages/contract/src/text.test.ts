@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { lineSchema, paragraphSchema } from './text';
+import { digitsOf, lineSchema, paragraphSchema } from './text';
 
 const name = lineSchema({ min: 2, max: 5 });
 
@@ -40,4 +40,8 @@ test.each(['   ', '\u200B\u200B', '\u3164\u3164'])(
 
 test.each(['a\0b', 'a\uD83Cb'])('text that the database cannot store is refused: %j', (text) => {
   expect(name.safeParse(text).error.issues[0].message).toMatch(/can’t be saved/);
+});
+
+test.each(['19/', '١٩', '۱۹', '１９'])('the digits of %j are 19', (typed) => {
+  expect(digitsOf(typed)).toBe('19');
 });

@@ -1,4 +1,4 @@
-import { EVENT_LIMITS } from '@hereabouts/contract';
+import { digitsOf, EVENT_LIMITS } from '@hereabouts/contract';
 import { selectionAsync } from 'expo-haptics';
 import type { ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
@@ -52,7 +52,7 @@ export function LimitField({ goingCount }: { goingCount: number }): ReactNode {
             selectionColor={colors.accent}
             style={styles.number}
             value={limit === 0 ? '' : String(limit)}
-            onChangeText={(text) => onChange(Number(text.replace(/\D/g, '')))}
+            onChangeText={(text) => onChange(Number(digitsOf(text)))}
             onBlur={onBlur}
           />
           <IconButton
