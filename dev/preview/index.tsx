@@ -5,6 +5,7 @@ import { DevPanel } from '../panel/dev-panel';
 import { STORAGE_KEYS } from '../protocol';
 import { createStandIns } from '../stand-ins';
 import { usePretendLocation } from '../stand-ins/location';
+import { usePretendCamera } from '../stand-ins/selfie-camera';
 import { createStandInDatePicker } from './date-picker';
 import { createStandInMaps } from './maps';
 import { browserPhotos } from './photos';
@@ -16,6 +17,7 @@ const WIDEST_PHONE = 500;
 // A journey names its own server, and gets the app without the panel.
 const journey = JSON.parse(localStorage.getItem(STORAGE_KEYS.journey) ?? 'null');
 usePretendLocation.setState(journey?.location ?? {});
+usePretendCamera.setState(journey?.camera ?? {});
 
 const App = createApp({
   ...createStandIns(

@@ -23,15 +23,17 @@ export const test = base.extend({
 
   /**
    * Opens the app on a phone of its own, as `member` or else as a guest. `link` is one of
-   * `appPaths`, and `location` sets the stand-in's `access` and `point`.
+   * `appPaths`, `location` and `camera` set those stand-ins' pretences, and `beforeStart` is given
+   * the page before the app makes its first call.
    */
   async openApp({ browser, world }, provide) {
     const contexts = [];
     const crashes = [];
 
-    await provide(async (member, { link, location } = {}) => {
+    await provide(async (member, { link, location, camera, beforeStart } = {}) => {
+      const journey = { serverUrl: world.url, location, camera };
       const localStorage = [
-        { name: STORAGE_KEYS.journey, value: JSON.stringify({ serverUrl: world.url, location }) },
+        { name: STORAGE_KEYS.journey, value: JSON.stringify(journey) },
         { name: STORAGE_KEYS.token, value: member?.token ?? '' },
       ];
       const origin = test.info().project.use.baseURL;
@@ -42,6 +44,7 @@ export const test = base.extend({
 
       const page = await context.newPage();
       page.on('pageerror', (error) => crashes.push(error));
+      await beforeStart?.(page);
       await page.goto(link ? `/?link=${link}` : '/');
       return page;
     });

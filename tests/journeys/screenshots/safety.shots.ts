@@ -52,6 +52,25 @@ test('verification', async ({ world, openApp }) => {
   await shoot(page, 'verification-verified');
 });
 
+test('verification without a profile photo', async ({ world, openApp }) => {
+  const page = await openApp(await world.member({ hasFace: false }), {
+    link: appPaths.verification,
+  });
+  await expect(page.getByText('Add a profile photo first')).toBeVisible();
+  await shoot(page, 'verification-no-photo');
+});
+
+for (const [fault, camera] of Object.entries({
+  refused: { isAllowed: false },
+  failed: { works: false },
+})) {
+  test(`verification with a ${fault} camera`, async ({ world, openApp }) => {
+    const page = await openApp(await world.member(), { link: appPaths.verification, camera });
+    await tap(page, 'Open camera');
+    await shoot(page, `verification-camera-${fault}`);
+  });
+}
+
 test('suspended, and deleting the account', async ({ world, openApp }) => {
   const member = await world.member({ premium: true });
   const page = await openApp(member);

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 import { CHICAGO } from '@hereabouts/dev/protocol';
+import { seedDemoCity } from '@hereabouts/dev/seed';
 import { drawAvatar } from '@hereabouts/dev/seed/avatars';
 import { authorize } from '@hereabouts/server/src/core/sessions';
 import { signIn } from '@hereabouts/server/src/features/auth/sign-in';
@@ -56,6 +57,11 @@ export function addTestRoutes({ app, ctx, mailbox, push }, clock) {
   app.addHook('onSend', async (request) => void underWay.delete(request));
 
   app.post('/test/members', ({ body }) => createMember(ctx, body));
+
+  app.post('/test/demo-city', async () => {
+    await seedDemoCity(ctx);
+    return {};
+  });
 
   app.post('/test/clock', ({ body }) => {
     clock.aheadMs = body.aheadMs;

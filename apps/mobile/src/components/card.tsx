@@ -21,7 +21,7 @@ export function Card({ tight, selected, onPress, style, ...rest }: Props): React
 /** The small heading above a card or a group of rows. */
 export function SectionTitle({ children }: { children: string }): ReactNode {
   return (
-    <Text role="heading" variant="label" tone="muted">
+    <Text role="heading" variant="label" tone="muted" style={{ marginTop: space.xs }}>
       {children}
     </Text>
   );

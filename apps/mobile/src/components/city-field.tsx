@@ -71,11 +71,11 @@ export function CityField({ value, onChange }: Props): ReactNode {
   const [isSearching, setIsSearching] = useState(false);
 
   return (
-    <Card tight>
+    <Card>
       <Row
         icon="business"
         title={value?.name ?? 'Search for your city'}
-        caption={value ? describeRegion(value) : 'The map starts there when location is off'}
+        caption={value ? describeRegion(value) : 'For when location is off'}
         onPress={() => setIsSearching(true)}
       />
       {isSearching && (

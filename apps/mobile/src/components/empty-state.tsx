@@ -50,5 +50,5 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.tint,
   },
-  action: { marginTop: space.md },
+  action: { minWidth: 160, marginTop: space.md },
 }));

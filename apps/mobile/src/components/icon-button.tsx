@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { radius, size, themedStyles } from '../core/theme';
 import { Glass } from './glass';
 import { Icon, type IconName } from './icon';
@@ -17,18 +17,17 @@ interface Props extends TappableProps {
 export function IconButton(props: Props): ReactNode {
   const { icon, label, kind = 'plain', diameter = size.touch, style, ...rest } = props;
   const styles = useStyles();
-  const glyph = <Icon name={icon} size={22} tone={kind === 'primary' ? 'onFill' : 'text'} />;
+  const look = kind === 'primary' && rest.disabled ? 'raised' : kind;
+  const glyph = (
+    <View style={rest.disabled && styles.disabled}>
+      <Icon name={icon} size={22} tone={look === 'primary' ? 'onFill' : 'text'} />
+    </View>
+  );
 
   return (
     <Tappable
       aria-label={label}
-      style={[
-        styles.disc,
-        styles[kind],
-        { width: diameter, height: diameter },
-        rest.disabled && styles.disabled,
-        style,
-      ]}
+      style={[styles.disc, styles[look], { width: diameter, height: diameter }, style]}
       {...rest}
     >
       {kind === 'floating' ? (

@@ -1,25 +1,21 @@
-import { CATEGORIES, type Category } from '@hereabouts/contract';
+import type { Category } from '@hereabouts/contract';
 import type { ReactNode } from 'react';
 import { toggled } from '../core/toggled';
-import { CategoryChip } from './category';
-import { ChipCloud } from './chip';
+import { CategoryGrid } from './category-grid';
 
 interface Props {
   value: Category[];
+  roomy?: boolean;
   onChange: (value: Category[]) => void;
 }
 
-export function InterestPicker({ value, onChange }: Props): ReactNode {
+export function InterestPicker({ value, roomy, onChange }: Props): ReactNode {
   return (
-    <ChipCloud>
-      {CATEGORIES.map((category) => (
-        <CategoryChip
-          key={category}
-          category={category}
-          selected={value.includes(category)}
-          onPress={() => onChange(toggled(value, category))}
-        />
-      ))}
-    </ChipCloud>
+    <CategoryGrid
+      role="checkbox"
+      roomy={roomy}
+      isChosen={(category) => value.includes(category)}
+      onPress={(category) => onChange(toggled(value, category))}
+    />
   );
 }

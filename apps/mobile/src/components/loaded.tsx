@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { describeError, Failure } from '../core/failure';
+import { goBack } from '../core/navigate';
 import { useIsOnline } from '../core/online';
 import { EmptyState } from './empty-state';
 import { SkeletonRows } from './skeleton';
@@ -21,7 +22,14 @@ export function Loaded<Data>({
 
   if (data !== undefined) return children(data);
   if (error instanceof Failure && !error.isPassing) {
-    return <EmptyState icon="eye-off" title={error.message} />;
+    return (
+      <EmptyState
+        icon="eye-off"
+        title="That can’t be shown"
+        body={error.message}
+        action={error.status === 404 ? { label: 'Go back', onPress: goBack } : undefined}
+      />
+    );
   }
   if (!isOnline) {
     return (

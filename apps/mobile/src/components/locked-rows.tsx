@@ -5,6 +5,8 @@ import { goTo } from '../core/navigate';
 import type { PremiumBenefit } from '../core/routes';
 import { radius, space, themedStyles, useTheme } from '../core/theme';
 import { Button } from './button';
+import { Card } from './card';
+import { IconTile } from './icon';
 import { Text } from './text';
 
 const ROW_HEIGHT = 86;
@@ -54,21 +56,20 @@ export function LockedRows({ title, actionLabel, benefit, rowCount }: Props): Re
           </View>
         ))}
       </View>
-      <Text variant="lead" centered>
-        {title}
-      </Text>
-      <Button compact label={actionLabel} onPress={() => goTo('Paywall', { benefit })} />
+      <Card style={styles.offer}>
+        <IconTile name="lock-closed" />
+        <Text variant="lead" centered>
+          {title}
+        </Text>
+        <Button compact label={actionLabel} onPress={() => goTo('Paywall', { benefit })} />
+      </Card>
     </View>
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
-  teaser: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.md,
-    padding: space.gutter,
-  },
+const useStyles = themedStyles(({ colors, shadow }) => ({
+  teaser: { alignItems: 'center', justifyContent: 'center', padding: space.gutter },
+  offer: { alignItems: 'center', padding: space.lg, boxShadow: shadow },
   rows: { gap: space.md },
   row: {
     height: ROW_HEIGHT,

@@ -2,38 +2,52 @@ import type { Member } from '@hereabouts/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { goTo } from '../core/navigate';
-import { typeScale } from '../core/theme';
 import { Avatar } from './avatar';
 import { Icon } from './icon';
 import { Chevron, rowStyles } from './row';
 import { Tappable } from './tappable';
-import { Text, type TextVariant } from './text';
+import { Text } from './text';
 
 interface NameProps {
   member: Pick<Member, 'displayName' | 'verified'>;
   age?: number;
-  variant?: TextVariant;
+}
+
+/** Past this many characters, a name at full size would break in the middle on a small screen. */
+const LONG_NAME = 12;
+
+function VerifiedBadge({ size }: { size: number }): ReactNode {
+  return (
+    <View accessible role="img" aria-label="Verified" style={styles.badge}>
+      <Icon name="checkmark-circle" size={size} tone="accent" />
+    </View>
+  );
 }
 
 /** "Maya, 29" and the verified badge. A long name gives way, so age and badge always show. */
-export function MemberName({ member, age, variant = 'strong' }: NameProps): ReactNode {
+export function MemberName({ member, age }: NameProps): ReactNode {
   return (
     <View style={styles.name}>
-      <Text variant={variant} numberOfLines={1} style={styles.shrinks}>
+      <Text variant="strong" numberOfLines={1} style={styles.shrinks}>
         {member.displayName}
       </Text>
-      {age !== undefined && (
-        <Text variant={variant} role="none" style={styles.age}>{`, ${age}`}</Text>
-      )}
-      {member.verified && (
-        <View accessible role="img" aria-label="Verified" style={styles.badge}>
-          <Icon
-            name="checkmark-circle"
-            size={Math.min(24, typeScale[variant].fontSize + 1)}
-            tone="accent"
-          />
-        </View>
-      )}
+      {age !== undefined && <Text variant="strong" style={styles.age}>{`, ${age}`}</Text>}
+      {member.verified && <VerifiedBadge size={17} />}
+    </View>
+  );
+}
+
+/** The name at the head of a profile, which is never cut short. */
+export function ProfileName(props: Required<NameProps> & { centered?: boolean }): ReactNode {
+  const { member, age, centered } = props;
+  const variant = member.displayName.length > LONG_NAME ? 'heading' : 'title';
+
+  return (
+    <View style={styles.name}>
+      <Text variant={variant} centered={centered} style={styles.shrinks}>
+        {member.displayName},&nbsp;{age}
+      </Text>
+      {member.verified && <VerifiedBadge size={24} />}
     </View>
   );
 }

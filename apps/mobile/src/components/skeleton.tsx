@@ -1,8 +1,16 @@
 import type { ReactNode } from 'react';
 import { type DimensionValue, View } from 'react-native';
+import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-native-reanimated';
 import { radius, space, useTheme } from '../core/theme';
 import { Card } from './card';
 import { rowStyles } from './row';
+
+const PULSE: CSSAnimationProperties = {
+  animationName: { to: { opacity: 0.35 } },
+  animationDuration: 800,
+  animationDirection: 'alternate',
+  animationIterationCount: 'infinite',
+};
 
 interface BoneProps {
   width: DimensionValue;
@@ -14,7 +22,8 @@ interface BoneProps {
 export function Bone({ width, height, round }: BoneProps): ReactNode {
   const backgroundColor = useTheme().colors.outline;
   const borderRadius = round ? radius.pill : radius.sm;
-  return <View style={{ width, height, borderRadius, backgroundColor, opacity: 0.5 }} />;
+  const shape = { width, height, borderRadius, backgroundColor, opacity: 0.8 };
+  return <Animated.View style={[shape, !useReducedMotion() && PULSE]} />;
 }
 
 export function SkeletonRows(): ReactNode {
@@ -23,7 +32,7 @@ export function SkeletonRows(): ReactNode {
       accessible
       role="progressbar"
       aria-label="Loading"
-      style={{ gap: space.md, padding: space.gutter }}
+      style={{ gap: space.md, padding: space.gutter, paddingTop: space.md }}
     >
       {[1, 0.75, 0.5, 0.25].map((opacity) => (
         <Card key={opacity} tight style={[rowStyles.row, { opacity }]}>

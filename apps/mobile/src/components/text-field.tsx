@@ -103,7 +103,7 @@ export function FormField<Values extends FieldValues>(props: FormFieldProps<Valu
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  field: { gap: 6 },
+  field: { gap: 6, marginTop: space.xs },
   labelLine: { flexDirection: 'row', justifyContent: 'space-between' },
   input: {
     minHeight: size.control,

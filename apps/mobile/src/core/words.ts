@@ -12,7 +12,7 @@ export function dotted(...facts: (string | false | null | undefined)[]): string 
 }
 
 export function describeDistance(km: number): string {
-  return km < 1 ? '<1 km' : `${km} km`;
+  return km < 1 ? '<1 km' : `${km.toLocaleString('en-US')} km`;
 }
 
 export function describeRegion({ region, country }: Pick<City, 'region' | 'country'>): string {

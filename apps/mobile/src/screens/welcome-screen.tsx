@@ -1,21 +1,30 @@
 import { MIN_AGE } from '@hereabouts/contract';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../components/button';
+import { MapArt } from '../components/map-art';
 import { PageLink } from '../components/page-link';
 import { Screen } from '../components/screen';
 import { Scroll } from '../components/scroll';
 import { Text } from '../components/text';
 import { goTo } from '../core/navigate';
-import { space } from '../core/theme';
+import { space, useTheme } from '../core/theme';
 import { SocialButtons } from '../features/auth/social-buttons';
-import { WelcomeArt } from '../features/auth/welcome-art';
 
 export function WelcomeScreen(): ReactNode {
+  const { page } = useTheme().colors;
+
   return (
     <Screen>
       <Scroll bounces={false}>
-        <WelcomeArt />
+        <MapArt style={styles.art}>
+          <LinearGradient
+            colors={[`${page}00`, page]}
+            locations={[0.6, 1]}
+            style={StyleSheet.absoluteFill}
+          />
+        </MapArt>
         <Text variant="display">Hereabouts</Text>
         <Text tone="muted" style={styles.promise}>
           See what people near you are up to, and join them with a tap.
@@ -32,4 +41,7 @@ export function WelcomeScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ promise: { marginTop: -space.xs, marginBottom: space.md } });
+const styles = StyleSheet.create({
+  art: { flex: 1, minHeight: 220, margin: -space.gutter },
+  promise: { marginTop: -space.xs, marginBottom: space.md },
+});

@@ -24,7 +24,7 @@ export function WhatGoes(): ReactNode {
         <Banner
           icon="card"
           tone="waiting"
-          message="This doesn’t stop Premium from renewing. Cancel it in your phone’s store first."
+          message="This doesn’t stop Premium from renewing. Cancel it in your app store first."
         />
       )}
       <SectionTitle>What goes</SectionTitle>

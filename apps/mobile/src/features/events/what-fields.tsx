@@ -23,8 +23,8 @@ export function WhatFields({ coverUpload }: { coverUpload: CoverUpload }): React
       <FormField
         control={control}
         name="description"
-        label="Description"
-        placeholder="Optional: what to expect, what to bring, how to find you"
+        label="Description (optional)"
+        placeholder="What to expect, what to bring, how to find you"
         limit={EVENT_LIMITS.description.max}
         multiline
       />

@@ -15,6 +15,7 @@ export function AboutStep(): ReactNode {
   return (
     <>
       <Text variant="title">Who are you?</Text>
+      <Text tone="muted">Welcome to Hereabouts. Let people know who they’ll be meeting.</Text>
       <FormField
         control={control}
         name="displayName"

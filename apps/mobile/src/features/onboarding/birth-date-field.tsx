@@ -2,7 +2,7 @@ import { type ReactNode, useRef } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
 import { Text } from '../../components/text';
 import { FieldProblem, TextField } from '../../components/text-field';
-import { space } from '../../core/theme';
+import { space, useTheme } from '../../core/theme';
 import type { TypedDate } from './birth-date';
 
 interface Props {
@@ -13,6 +13,8 @@ interface Props {
 
 /** Typed, since a picker would start on a date that is not theirs, decades from the one that is. */
 export function BirthDateField({ value, problem, onChange }: Props): ReactNode {
+  const { colors } = useTheme();
+  const look = !!problem && { borderColor: colors.danger };
   const dayInput = useRef<TextInput>(null);
   const yearInput = useRef<TextInput>(null);
 
@@ -27,6 +29,7 @@ export function BirthDateField({ value, problem, onChange }: Props): ReactNode {
             autoComplete="birthdate-month"
             maxLength={2}
             value={value.month}
+            style={look}
             onChangeText={(month) => {
               onChange({ ...value, month });
               if (month.length === 2) dayInput.current?.focus();
@@ -42,6 +45,7 @@ export function BirthDateField({ value, problem, onChange }: Props): ReactNode {
             autoComplete="birthdate-day"
             maxLength={2}
             value={value.day}
+            style={look}
             onChangeText={(day) => {
               onChange({ ...value, day });
               if (day.length === 2) yearInput.current?.focus();
@@ -57,6 +61,7 @@ export function BirthDateField({ value, problem, onChange }: Props): ReactNode {
             autoComplete="birthdate-year"
             maxLength={4}
             value={value.year}
+            style={look}
             onChangeText={(year) => onChange({ ...value, year })}
           />
         </View>

@@ -4,10 +4,12 @@ import { useController } from 'react-hook-form';
 import { InterestPicker } from '../../components/interest-picker';
 import { Text } from '../../components/text';
 import { FieldProblem } from '../../components/text-field';
+import { useIsTallScreen } from './use-is-tall-screen';
 import type { OnboardingValues } from './use-onboarding';
 
 export function InterestsStep(): ReactNode {
   const { field, fieldState } = useController<OnboardingValues, 'interests'>({ name: 'interests' });
+  const isTallScreen = useIsTallScreen();
 
   return (
     <>
@@ -15,15 +17,16 @@ export function InterestsStep(): ReactNode {
       <Text tone="muted">
         Choose up to {PROFILE_LIMITS.interests}. People nearby see what you have in common.
       </Text>
+      <FieldProblem problem={fieldState.error?.message} />
       <InterestPicker
+        roomy={isTallScreen}
         value={field.value}
         onChange={(interests) => {
           field.onChange(interests);
-          // Chips have no blur of their own, and one too many should be flagged at once.
+          // Tiles have no blur of their own, and one too many should be flagged at once.
           field.onBlur();
         }}
       />
-      <FieldProblem problem={fieldState.error?.message} />
     </>
   );
 }

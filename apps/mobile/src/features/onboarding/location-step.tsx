@@ -6,12 +6,15 @@ import { Banner } from '../../components/banner';
 import { Button } from '../../components/button';
 import { Card } from '../../components/card';
 import { CityField } from '../../components/city-field';
+import { MapArt } from '../../components/map-art';
 import { Row } from '../../components/row';
 import { Text } from '../../components/text';
 import { FieldProblem } from '../../components/text-field';
 import { call } from '../../core/http';
 import { outside } from '../../core/outside';
 import { findFix } from '../../core/position';
+import { radius, themedStyles } from '../../core/theme';
+import { useIsTallScreen } from './use-is-tall-screen';
 import type { OnboardingValues } from './use-onboarding';
 
 async function findOwnCity(): Promise<City | null> {
@@ -25,6 +28,8 @@ async function findOwnCity(): Promise<City | null> {
 }
 
 export function LocationStep(): ReactNode {
+  const styles = useStyles();
+  const isTallScreen = useIsTallScreen();
   const { control, setValue } = useFormContext<OnboardingValues>();
   const { field: cityId, fieldState } = useController({ control, name: 'cityId' });
   const city = useWatch({ control, name: 'city' });
@@ -41,6 +46,7 @@ export function LocationStep(): ReactNode {
   return (
     <>
       <Text variant="title">Where are you?</Text>
+      {isTallScreen && <MapArt style={styles.art} />}
       <Card>
         <Row
           icon="navigate"
@@ -70,3 +76,14 @@ export function LocationStep(): ReactNode {
     </>
   );
 }
+
+const useStyles = themedStyles(({ colors }) => ({
+  art: {
+    flex: 1,
+    minHeight: 120,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.outline,
+  },
+}));

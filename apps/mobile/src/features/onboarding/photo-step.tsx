@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { Avatar } from '../../components/avatar';
 import { Banner } from '../../components/banner';
 import { Button } from '../../components/button';
+import { CategoryMark } from '../../components/category';
+import { Portrait } from '../../components/portrait';
+import { Tappable } from '../../components/tappable';
 import { Text } from '../../components/text';
 import { usePhotoUpload } from '../../components/use-photo-upload';
 import { space } from '../../core/theme';
@@ -14,16 +16,32 @@ export function PhotoStep(): ReactNode {
   const { field } = useController({ control, name: 'photoUrls' });
   const upload = usePhotoUpload('profile', (url) => field.onChange([url]));
   const [photoUrl = null] = field.value;
+  const displayName = getValues('displayName').trim();
 
   return (
     <>
       <Text variant="title">Show your face</Text>
-      <Text tone="muted">
-        A clear photo helps hosts say yes, and helps people find you when you meet. You can also add
-        one later.
-      </Text>
+      <Text tone="muted">A clear photo helps hosts say yes. You can also add one later.</Text>
+      {upload.problem && (
+        <Banner
+          icon="alert-circle"
+          tone="danger"
+          message={upload.problem}
+          action={{ label: 'Retry', onPress: upload.retry }}
+        />
+      )}
       <View style={styles.portrait}>
-        <Avatar member={{ displayName: getValues('displayName').trim(), photoUrl }} size={152} />
+        <Tappable aria-label="Your photo" disabled={upload.isUploading} onPress={upload.pick}>
+          <Portrait member={{ displayName, photoUrl }} mark="camera" />
+        </Tappable>
+        <Text variant="heading" centered>
+          {displayName}
+        </Text>
+        <View style={styles.interests}>
+          {getValues('interests').map((interest) => (
+            <CategoryMark key={interest} category={interest} size={28} shape="disc" />
+          ))}
+        </View>
         <Button
           compact
           kind="secondary"
@@ -33,18 +51,11 @@ export function PhotoStep(): ReactNode {
           onPress={upload.pick}
         />
       </View>
-      {upload.problem && (
-        <Banner
-          icon="alert-circle"
-          tone="danger"
-          message={upload.problem}
-          action={{ label: 'Retry', onPress: upload.retry }}
-        />
-      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  portrait: { alignItems: 'center', gap: space.lg, paddingVertical: space.lg },
+  portrait: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.sm },
+  interests: { flexDirection: 'row', gap: space.xs, marginBottom: space.sm },
 });

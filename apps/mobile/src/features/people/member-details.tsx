@@ -5,7 +5,7 @@ import { SectionTitle } from '../../components/card';
 import { CategoryChip } from '../../components/category';
 import { ChipCloud } from '../../components/chip';
 import { EventRow } from '../../components/event-row';
-import { MemberName } from '../../components/member-row';
+import { ProfileName } from '../../components/member-row';
 import { Bone } from '../../components/skeleton';
 import { Text } from '../../components/text';
 import { describeStart } from '../../core/event-times';
@@ -38,7 +38,7 @@ export function MemberDetails({ member }: { member: MemberProfile }): ReactNode 
   return (
     <>
       <PhotoGallery member={member} />
-      <MemberName member={member} age={age} variant="title" />
+      <ProfileName member={member} age={age} />
       {!!bio && <Text tone="muted">{bio}</Text>}
       {interests.length > 0 && (
         <ChipCloud>

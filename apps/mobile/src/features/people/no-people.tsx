@@ -22,7 +22,7 @@ export function NoPosition(): ReactNode {
       icon="locate"
       title="We can’t tell where you are yet"
       body="People shows up as soon as your phone finds its position."
-      action={{ label: 'Try again', onPress: locate }}
+      action={{ label: 'Retry', onPress: locate }}
     />
   );
 }

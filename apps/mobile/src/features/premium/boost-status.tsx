@@ -1,8 +1,7 @@
 import { BOOST_LIMITS } from '@hereabouts/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Avatar } from '../../components/avatar';
-import { Icon } from '../../components/icon';
+import { Portrait } from '../../components/portrait';
 import { Text } from '../../components/text';
 import { useMe } from '../../core/session-state';
 import { radius, space, themedStyles } from '../../core/theme';
@@ -31,14 +30,11 @@ export function BoostStatus({ boost }: { boost: BoostState }): ReactNode {
 
   return (
     <View style={styles.status}>
-      <View style={[styles.ring, styles.outerRing]}>
-        <View style={[styles.ring, boost.phase === 'running' && styles.lit]}>
-          <Avatar member={{ displayName, photoUrl: photoUrls[0] ?? null }} size={120} />
-          <View style={styles.bolt}>
-            <Icon name="flash" size={22} tone="onFill" />
-          </View>
-        </View>
-      </View>
+      <Portrait
+        member={{ displayName, photoUrl: photoUrls[0] ?? null }}
+        mark="flash"
+        lit={boost.phase === 'running'}
+      />
       {boost.phase === 'running' ? (
         <Countdown secondsLeft={boost.secondsLeft} />
       ) : (
@@ -58,22 +54,6 @@ export function BoostStatus({ boost }: { boost: BoostState }): ReactNode {
 
 const useStyles = themedStyles(({ colors }) => ({
   status: { flexGrow: 1, justifyContent: 'center', gap: space.md, paddingHorizontal: space.xl },
-  ring: { padding: space.gutter, borderRadius: radius.pill, backgroundColor: colors.tint },
-  outerRing: { alignSelf: 'center', marginBottom: space.md },
-  lit: { backgroundColor: colors.fill },
-  bolt: {
-    position: 'absolute',
-    right: 0,
-    bottom: 0,
-    width: 48,
-    height: 48,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-    borderWidth: 3,
-    borderColor: colors.page,
-    backgroundColor: colors.fill,
-  },
   digits: { fontVariant: ['tabular-nums'] },
   track: { borderRadius: radius.pill, backgroundColor: colors.outline },
   timeLeft: { height: 6, borderRadius: radius.pill, backgroundColor: colors.accent },

@@ -15,7 +15,7 @@ export function describeSubscription({ isPremium, premiumUntil }: Me): string | 
 }
 
 export function PremiumRow(): ReactNode {
-  const caption = describeSubscription(useMe()) ?? 'Everyone nearby, visitors and more';
+  const caption = describeSubscription(useMe()) ?? 'See everyone, and more';
   return <Row icon="diamond" title="Premium" caption={caption} onPress={() => goTo('Paywall')} />;
 }
 

@@ -7,7 +7,7 @@ import { dotted } from '../../core/words';
 
 const VERIFICATION_CAPTIONS: Record<Me['verification'], string> = {
   none: 'Get the badge with a selfie',
-  pending: 'Your selfie is being reviewed',
+  pending: 'Your selfie is in review',
   verified: 'You have the badge',
   rejected: 'Try again with a new selfie',
 };

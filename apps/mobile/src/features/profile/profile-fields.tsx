@@ -38,13 +38,13 @@ export function ProfileFields({ control }: { control: Control<ProfileValues> }):
         multiline
       />
       <GenderPicker value={gender.value ?? null} onChange={gender.onChange} />
-      <View>
+      <View style={{ gap: 6 }}>
         <SectionTitle>{`Interests (up to ${PROFILE_LIMITS.interests})`}</SectionTitle>
         <InterestPicker
           value={interests.field.value}
           onChange={(chosen) => {
             interests.field.onChange(chosen);
-            // Chips never lose focus, and one too many should be flagged at once.
+            // Tiles never lose focus, and one too many should be flagged at once.
             interests.field.onBlur();
           }}
         />

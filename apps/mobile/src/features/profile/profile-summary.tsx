@@ -4,7 +4,7 @@ import { Avatar } from '../../components/avatar';
 import { Button } from '../../components/button';
 import { CategoryChip } from '../../components/category';
 import { ChipCloud } from '../../components/chip';
-import { MemberName } from '../../components/member-row';
+import { ProfileName } from '../../components/member-row';
 import { Tappable } from '../../components/tappable';
 import { Text } from '../../components/text';
 import { goTo } from '../../core/navigate';
@@ -26,7 +26,7 @@ export function ProfileSummary(): ReactNode {
       >
         <Avatar member={member} size={104} />
       </Tappable>
-      <MemberName member={member} age={age} variant="title" />
+      <ProfileName centered member={member} age={age} />
       {!!bio && (
         <Text tone="muted" centered numberOfLines={3}>
           {bio}

@@ -1,41 +1,38 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Avatar } from '../../components/avatar';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/button';
-import { Icon } from '../../components/icon';
+import { Portrait } from '../../components/portrait';
 import { Text } from '../../components/text';
 import { goBack } from '../../core/navigate';
 import { useMe } from '../../core/session-state';
-import { radius, space, themedStyles } from '../../core/theme';
+import { space } from '../../core/theme';
 import { VerificationPage } from './verification-page';
 
 const STATUSES = {
   pending: {
-    mark: { name: 'time', tone: 'waiting' },
+    mark: 'hourglass',
     title: 'Your selfie is in review',
     body: 'A moderator will compare it with your photos. The result will show here.',
   },
   verified: {
-    mark: { name: 'checkmark-circle', tone: 'accent' },
+    mark: 'checkmark-sharp',
     title: 'You’re verified',
     body: 'The badge shows wherever your name does. A new main photo needs a new selfie.',
   },
 } as const;
 
 export function VerificationStatus({ status }: { status: keyof typeof STATUSES }): ReactNode {
-  const styles = useStyles();
   const { displayName, photoUrls } = useMe();
   const { mark, title, body } = STATUSES[status];
 
   return (
     <VerificationPage footer={<Button label="Done" onPress={goBack} />}>
       <View style={styles.status}>
-        <View style={styles.halo}>
-          <Avatar member={{ displayName, photoUrl: photoUrls[0] ?? null }} size={136} />
-          <View style={styles.mark}>
-            <Icon {...mark} size={44} />
-          </View>
-        </View>
+        <Portrait
+          member={{ displayName, photoUrl: photoUrls[0] ?? null }}
+          mark={mark}
+          lit={status === 'verified'}
+        />
         <Text variant="heading" centered>
           {title}
         </Text>
@@ -47,7 +44,7 @@ export function VerificationStatus({ status }: { status: keyof typeof STATUSES }
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   status: {
     flexGrow: 1,
     alignItems: 'center',
@@ -55,21 +52,4 @@ const useStyles = themedStyles(({ colors }) => ({
     gap: space.sm,
     padding: space.gutter,
   },
-  halo: {
-    marginBottom: space.md,
-    padding: space.sm,
-    borderRadius: radius.pill,
-    backgroundColor: colors.tint,
-  },
-  mark: {
-    position: 'absolute',
-    right: 0,
-    bottom: 0,
-    width: 48,
-    height: 48,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-    backgroundColor: colors.page,
-  },
-}));
+});

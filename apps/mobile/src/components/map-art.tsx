@@ -1,11 +1,10 @@
 import { Image } from 'expo-image';
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import darkStreets from '../../../assets/welcome-dark.png';
-import lightStreets from '../../../assets/welcome-light.png';
-import { EventPin, PIN_BOX } from '../../components/event-pin';
-import { space, useTheme } from '../../core/theme';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import darkStreets from '../../assets/welcome-dark.png';
+import lightStreets from '../../assets/welcome-light.png';
+import { useTheme } from '../core/theme';
+import { EventPin, PIN_BOX } from './event-pin';
 
 const PINS = [
   { category: 'food_drink', left: '21%', top: '36%' },
@@ -15,20 +14,16 @@ const PINS = [
   { category: 'entertainment_culture', left: '18%', top: '74%' },
 ] as const;
 
-/** A picture of a map: guests get no live one. It takes the height that the words leave. */
-export function WelcomeArt(): ReactNode {
-  const { scheme, colors } = useTheme();
+/** A picture of a map, for those who get no live one yet. `children` lie under its pins. */
+export function MapArt({ style, children }: ViewProps): ReactNode {
+  const { scheme } = useTheme();
   return (
-    <View aria-hidden style={styles.art}>
+    <View aria-hidden style={style}>
       <Image
         source={scheme === 'dark' ? darkStreets : lightStreets}
         style={StyleSheet.absoluteFill}
       />
-      <LinearGradient
-        colors={[`${colors.page}00`, colors.page]}
-        locations={[0.6, 1]}
-        style={StyleSheet.absoluteFill}
-      />
+      {children}
       {PINS.map(({ category, ...place }) => (
         <View key={category} style={[styles.pin, place]}>
           <EventPin category={category} selected={category === 'socializing'} />
@@ -39,6 +34,5 @@ export function WelcomeArt(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  art: { flex: 1, minHeight: 220, margin: -space.gutter },
   pin: { position: 'absolute', margin: -PIN_BOX / 2 },
 });

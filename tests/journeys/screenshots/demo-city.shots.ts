@@ -1,0 +1,30 @@
+import { expect } from '@playwright/test';
+import { tap, test } from '../fixtures';
+import { shoot } from './shoot';
+
+// dev/scripts/join-screens.ts makes the README's picture from these.
+test('the demo city', async ({ world, openApp }) => {
+  await world.control('/test/demo-city');
+  const page = await openApp(await world.control('/dev/sign-in', { email: 'sam@hereabouts.test' }));
+  await expect(page.getByText(/^\d+ events here/)).toBeVisible();
+  await shoot(page, 'demo-map');
+
+  await tap(page, /^People/, 'tab');
+  await shoot(page, 'demo-people');
+  await tap(page, /^Chats/, 'tab');
+  await shoot(page, 'demo-chats');
+  await tap(page, /^Plans/, 'tab');
+  await shoot(page, 'demo-plans');
+
+  await tap(page, /^Lakefront sunrise ride/);
+  await shoot(page, 'demo-hosting');
+  await tap(page, /^Requests/);
+  await shoot(page, 'demo-requests');
+  await tap(page, 'Back');
+  await tap(page, 'Back');
+
+  await tap(page, /^Tacos by the river/);
+  await shoot(page, 'demo-event');
+  await tap(page, 'Open chat');
+  await shoot(page, 'demo-chat');
+});
