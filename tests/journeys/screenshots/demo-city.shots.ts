@@ -8,6 +8,8 @@ test('the demo city', async ({ world, openApp }) => {
   const page = await openApp(await world.control('/dev/sign-in', { email: 'sam@hereabouts.test' }));
   await expect(page.getByText(/^\d+ events here/)).toBeVisible();
   await shoot(page, 'demo-map');
+  await tap(page, /^Coffee crawl, /);
+  await shoot(page, 'demo-card');
 
   await tap(page, /^People/, 'tab');
   await shoot(page, 'demo-people');
@@ -15,6 +17,12 @@ test('the demo city', async ({ world, openApp }) => {
   await shoot(page, 'demo-chats');
   await tap(page, /^Plans/, 'tab');
   await shoot(page, 'demo-plans');
+  await tap(page, 'Past', 'radio');
+  await shoot(page, 'demo-plans-past');
+  await tap(page, /^Ramen after work/);
+  await shoot(page, 'demo-event-ended');
+  await tap(page, 'Back');
+  await tap(page, 'Upcoming', 'radio');
 
   await tap(page, /^Lakefront sunrise ride/);
   await shoot(page, 'demo-hosting');

@@ -137,6 +137,8 @@ test('the host’s tools', async ({ world, openApp }) => {
   await shoot(page, 'event-hosting');
   await tap(page, /^3 going/);
   await shootWhen(page, 'Remove', 'guests');
+  await tap(page, /^Remove/);
+  await shoot(page, 'guests-remove');
 });
 
 test('the longest words', async ({ world, openApp }) => {

@@ -56,7 +56,7 @@ test('People and its filters', async ({ world, openApp }) => {
 test('People without location', async ({ world, openApp }) => {
   const page = await openApp(await world.member(), { location: { access: 'denied' } });
   await tap(page, /^People/, 'tab');
-  await expect(page.getByText('People needs your location')).toBeVisible();
+  await expect(page.getByText('Your location is off')).toBeVisible();
   await shoot(page, 'people-location-off');
 });
 
@@ -94,6 +94,11 @@ test('friends and requests', async ({ world, openApp }) => {
 
   await tap(page, /^Maximiliana/);
   await shoot(page, 'member-asking');
+  await tap(page, 'More');
+  await shoot(page, 'member-menu');
+  await tap(page, 'Block');
+  await shoot(page, 'member-block');
+  await tap(page, 'Cancel');
   await tap(page, 'Back');
 
   await tap(page, 'All friends', 'radio');

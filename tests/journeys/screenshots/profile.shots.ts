@@ -16,6 +16,13 @@ test('my profile and its settings', async ({ world, openApp }) => {
   await expect(page.getByText('None this week')).toBeVisible();
   await shoot(page, 'profile');
 
+  await tap(page, /^Profile visitors/);
+  await shoot(page, 'visitors-empty');
+  await tap(page, 'Back');
+  await tap(page, /^Boost/);
+  await shoot(page, 'boost-locked');
+  await tap(page, 'Back');
+
   await tap(page, /^Privacy/);
   await tap(page, 'Sleep mode', 'switch');
   await shoot(page, 'privacy');
@@ -23,6 +30,9 @@ test('my profile and its settings', async ({ world, openApp }) => {
 
   await tap(page, /^Settings/);
   await shoot(page, 'settings');
+  await tap(page, /^Sign out/);
+  await shoot(page, 'sign-out');
+  await tap(page, 'Cancel');
   await tap(page, 'Credits');
   await shoot(page, 'credits');
   await tap(page, 'Back');
@@ -30,11 +40,23 @@ test('my profile and its settings', async ({ world, openApp }) => {
 
   await tap(page, 'Edit profile');
   await shoot(page, 'edit-profile');
+  await tap(page, 'Other', 'checkbox');
+  await shoot(page, 'edit-profile-interests');
   await fill(page, 'Name', 'Maximiliana Wolfeschlegelstein');
   await fill(page, 'About you', 'Walks, dumplings and records. '.repeat(10));
   await tap(page, 'Save');
   await expect(page.getByText('Profile saved')).toBeVisible();
   await shoot(page, 'profile-longest');
+});
+
+test('a photo’s menu', async ({ world, openApp }) => {
+  const sam = await world.member({ ...SAM, hasFace: false });
+  await sam.updateMe({ photoUrls: [await sam.upload('profile'), await sam.upload('profile')] });
+  const page = await openApp(sam);
+  await tap(page, /^Profile/, 'tab');
+  await tap(page, 'Edit profile');
+  await tap(page, 'Photo 2');
+  await shoot(page, 'edit-profile-photo');
 });
 
 test('visitors, the paywall and Boost', async ({ world, openApp }) => {

@@ -19,6 +19,7 @@ test('report', async ({ world, openApp }) => {
   const page = await openApp(await world.member(), { link: appPaths.event(event.id) });
 
   await tap(page, /^More/);
+  await shoot(page, 'event-menu');
   await tap(page, /^Report/);
   await shoot(page, 'report-reasons');
   await tap(page, /^Unsafe/);

@@ -16,6 +16,8 @@ test('welcome and email sign-in', async ({ openApp }) => {
   await tap(page, 'Send code');
   await fill(page, 'Code', '4815');
   await shoot(page, 'email-code');
+  await tap(page, 'Sign in');
+  await shoot(page, 'email-code-problem');
 });
 
 test('onboarding', async ({ world, openApp }) => {
@@ -31,6 +33,7 @@ test('onboarding', async ({ world, openApp }) => {
   await fill(page, 'Year', '1995');
   await expect(page.getByText('You must be 18 or older')).toBeHidden();
   await tap(page, 'Next');
+  await tap(page, 'Food & Drink', 'checkbox');
   await tap(page, 'Nightlife', 'checkbox');
   await shoot(page, 'onboarding-interests');
 

@@ -6,7 +6,7 @@ import { fill, setUpPhone, tap, waitUntilGone } from '../support';
 
 const { world, phone } = setUpPhone();
 
-const BANNER = 'Turn on location to see what’s near you';
+const BANNER = 'Turn on location to see the events that are near you.';
 const EVANSTON = { latitude: 42.0451, longitude: -87.6877 };
 const PILSEN = { latitude: 41.8562, longitude: -87.6563 };
 const MUNICH = { latitude: 48.137, longitude: 11.575 };

@@ -111,7 +111,7 @@ describe('People', () => {
   test('without location it says why, and fills once location is on', async () => {
     usePretendLocation.setState({ access: 'unasked' });
     await openPeople(await world.member({ position: null }));
-    await screen.findByText('People needs your location');
+    await screen.findByText('Your location is off');
 
     await tap('Turn on location');
 

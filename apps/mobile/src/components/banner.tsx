@@ -46,5 +46,5 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   message: { flex: 1, paddingVertical: space.sm },
-  offline: { marginHorizontal: space.gutter, marginTop: space.sm },
+  offline: { marginHorizontal: space.gutter, marginTop: space.sm, marginBottom: space.xs },
 }));

@@ -1,9 +1,25 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 import { describeError, Failure } from '../core/failure';
 import { goBack } from '../core/navigate';
 import { useIsOnline } from '../core/online';
 import { EmptyState } from './empty-state';
+import { useBottomClearance } from './screen';
 import { SkeletonRows } from './skeleton';
+
+/** It scrolls, so that large text cannot push its button under the tab bar. */
+function Problem(props: ComponentProps<typeof EmptyState>): ReactNode {
+  const paddingBottom = useBottomClearance();
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ flexGrow: 1, paddingBottom }}
+    >
+      <EmptyState {...props} />
+    </ScrollView>
+  );
+}
 
 interface Props<Data> {
   query: { data: Data | undefined; error: Error | null; refetch: () => unknown };
@@ -23,7 +39,7 @@ export function Loaded<Data>({
   if (data !== undefined) return children(data);
   if (error instanceof Failure && !error.isPassing) {
     return (
-      <EmptyState
+      <Problem
         icon="eye-off"
         title="That can’t be shown"
         body={error.message}
@@ -33,16 +49,16 @@ export function Loaded<Data>({
   }
   if (!isOnline) {
     return (
-      <EmptyState
+      <Problem
         icon="cloud-offline"
         title="You’re offline"
-        body="This will load as soon as you’re connected again."
+        body="This loads once you’re connected."
       />
     );
   }
   if (error) {
     return (
-      <EmptyState
+      <Problem
         icon="alert-circle"
         title="That didn’t load"
         body={describeError(error)}

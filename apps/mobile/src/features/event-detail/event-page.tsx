@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner } from '../../components/banner';
 import { EventCover } from '../../components/event-cover';
@@ -14,17 +14,20 @@ import { shareEvent } from './share';
 import { TOP_BAR_HEIGHT, TopBar } from './top-bar';
 
 /** Below the status bar, which the cover also reaches under. */
-const COVER_HEIGHT = 176;
+function useCoverHeight(): number {
+  return Math.round(useWindowDimensions().height / 5);
+}
 
 /** Keeps the white status bar readable over any photo. */
 const SHADE = ['#00000066', '#00000000'] as const;
 
 function Cover({ event: { category, coverUrl } }: { event: EventView }): ReactNode {
   const { top } = useSafeAreaInsets();
+  const height = top + useCoverHeight();
 
   return (
     <View>
-      <EventCover category={category} coverUrl={coverUrl} style={{ height: top + COVER_HEIGHT }} />
+      <EventCover category={category} coverUrl={coverUrl} style={{ height }} />
       <LinearGradient colors={SHADE} style={[StyleSheet.absoluteFill, { height: 2 * top }]} />
       {coverUrl && (
         <Pressable
@@ -48,6 +51,7 @@ interface Props {
 /** The detail's frame: the cover with its floating buttons, and the content that scrolls with it. */
 export function EventPage({ event, onRefresh, onMore, children }: Props): ReactNode {
   const isFocused = useIsFocused();
+  const coverHeight = useCoverHeight();
   const [showsCover, setShowsCover] = useState(true);
 
   return (
@@ -62,7 +66,7 @@ export function EventPage({ event, onRefresh, onMore, children }: Props): ReactN
         contentContainerStyle={styles.page}
         onRefresh={onRefresh}
         onScroll={({ nativeEvent }) =>
-          setShowsCover(nativeEvent.contentOffset.y < COVER_HEIGHT - TOP_BAR_HEIGHT)
+          setShowsCover(nativeEvent.contentOffset.y < coverHeight - TOP_BAR_HEIGHT)
         }
       >
         <Cover event={event} />

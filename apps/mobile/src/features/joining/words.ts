@@ -52,5 +52,5 @@ export function describeWhere({ placeName, distanceKm, detailsHidden }: EventVie
 }
 
 export function describeSharedInterests({ sharedInterests }: JoinRequest): string {
-  return `Also likes ${listed(sharedInterests.map((interest) => CATEGORY_NAMES[interest]))}`;
+  return `Also likes ${sharedInterests.map((interest) => CATEGORY_NAMES[interest]).join(', ')}`;
 }

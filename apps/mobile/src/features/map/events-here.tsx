@@ -45,7 +45,7 @@ export function EventsHere(props: Props): ReactNode {
       return { title: 'Events didn’t load', action };
     }
     if (here.count > 0) return { title: `${counted(here.count, 'event')} here` };
-    if (!isOnline) return { title: 'No saved events here' };
+    if (!isOnline) return { title: 'Connect to see events here' };
     if (!query.data) return { title: 'Looking for events…' };
     return { title: 'No events here', action: invitation.action };
   }

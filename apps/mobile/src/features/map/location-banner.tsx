@@ -12,7 +12,7 @@ export function LocationBanner({ onTurnOn }: { onTurnOn: () => void }): ReactNod
   return (
     <Banner
       icon="location"
-      message="Turn on location to see what’s near you"
+      message="Turn on location to see the events that are near you."
       action={{
         label: status === 'unasked' || status === 'switched_off' ? 'Turn on' : 'Settings',
         onPress: status === 'no_fix' ? () => outside().system.openSettings() : onTurnOn,

@@ -9,7 +9,7 @@ export function LocationOff(): ReactNode {
   return (
     <EmptyState
       icon="location"
-      title="People needs your location"
+      title="Your location is off"
       body="It’s how we find who is near you. Others only ever see a rough distance."
       action={{ label: 'Turn on location', onPress: turnOnLocation }}
     />

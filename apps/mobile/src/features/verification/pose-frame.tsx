@@ -39,6 +39,6 @@ const useStyles = themedStyles(({ colors }) => ({
     minHeight: 280,
     overflow: 'hidden',
     borderRadius: radius.sheet,
-    backgroundColor: colors.raised,
+    backgroundColor: colors.surface,
   },
 }));
