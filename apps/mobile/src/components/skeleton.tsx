@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { type DimensionValue, View } from 'react-native';
-import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { radius, space, useTheme } from '../core/theme';
 import { Card } from './card';
 import { rowStyles } from './row';
 
-const PULSE: CSSAnimationProperties = {
+const PULSE = {
   animationName: { to: { opacity: 0.35 } },
   animationDuration: 800,
   animationDirection: 'alternate',
   animationIterationCount: 'infinite',
-};
+} as const;
 
 interface BoneProps {
   width: DimensionValue;
