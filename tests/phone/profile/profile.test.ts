@@ -92,11 +92,11 @@ test('a late answer does not put an older profile back', async () => {
   await sam.updateMe({ displayName: 'Older' });
   const deliverOlderAnswer = await olderAnswer;
   await sam.updateMe({ displayName: 'Newer' });
-  await screen.findByText('Newer');
+  await screen.findByText(/^Newer, /);
 
   await deliverOlderAnswer();
 
-  expect(screen.getByText('Newer')).toBeOnTheScreen();
+  expect(screen.getByText(/^Newer, /)).toBeOnTheScreen();
 });
 
 test('leaving with unsaved changes asks first', async () => {
