@@ -182,6 +182,33 @@ test('a failed photo lets the next message pass, and goes on Retry', async () =>
   expect(await maya.canLoad((await historyOf(maya, chat)).at(-1).photoUrl)).toBe(true);
 });
 
+test('a reply that is refused for good keeps none of the words that it quoted', async () => {
+  await maya.send(chat, 'The door code is 4711');
+  await room.replyTo('The door code is 4711');
+  phone.setAirplaneMode(true);
+  await room.write('Thanks');
+  await maya.remove(event, leo);
+
+  phone.setAirplaneMode(false);
+
+  expect(await screen.findByLabelText('You. Thanks. Not sent')).toBeOnTheScreen();
+  await room.waitUntilErased('door code');
+});
+
+test('a reply that waits for Retry loses the words of a member who blocks its writer', async () => {
+  await priya.send(chat, 'Send me the menu');
+  await room.replyTo('Send me the menu');
+  jest.spyOn(phone.outside.photos, 'toFormData').mockRejectedValueOnce(new Error('Unreadable'));
+  await room.attachPhoto();
+  await room.write('Here it is');
+  await screen.findByText(/^Not sent/);
+
+  await priya.block(leo);
+
+  expect(await screen.findByText('Message unavailable')).toBeOnTheScreen();
+  await room.waitUntilErased('Send me the menu');
+});
+
 test('text past the limit is kept and flagged, and cannot be sent', async () => {
   await fill('Message', '🌮'.repeat(2003));
 

@@ -1,7 +1,7 @@
 import { api } from '@hereabouts/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
-import { useEventUpdates } from '../../core/events';
+import { usePlanUpdates } from '../../core/events';
 import { useCatchUp, useServerEvent } from '../../core/live';
 import { refresh } from '../../core/queries';
 import { useMe } from '../../core/session-state';
@@ -10,12 +10,13 @@ import { catchUpOn, catchUpOnAllChats, forgetChat } from './history/loading';
 import { roomOf } from './history/rooms';
 import { conversationsQuery, listAsRead } from './list/conversations';
 import { sendReadMarks } from './list/read-marks';
+import { watchForLostOriginals } from './lost-originals';
 import { keepSending } from './outbox/sending';
 import { keepPhotosTidy } from './outbox/unsent-photos';
 import { receiveDeletion, receiveMessage } from './receiving';
 
-function refreshConversations(): void {
-  void refresh(api.getConversations, api.getConversation);
+function refreshConversations(): Promise<void> {
+  return refresh(api.getConversations, api.getConversation);
 }
 
 /**
@@ -44,6 +45,7 @@ export function useChatSync(): void {
 
   useEffect(() => keepSending(), []);
   useEffect(() => keepPhotosTidy(), []);
+  useEffect(() => watchForLostOriginals(), []);
   useEffect(() => void recoverPickedPhoto(), []);
   useMembershipChanges();
 
@@ -54,7 +56,7 @@ export function useChatSync(): void {
   });
   useServerEvent('visibility:update', catchUpOnAllChats);
   useServerEvent('friends:update', refreshConversations);
-  useEventUpdates(refreshConversations);
+  usePlanUpdates(refreshConversations);
 
   useCatchUp(() => {
     sendReadMarks();

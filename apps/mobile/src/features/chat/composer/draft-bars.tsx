@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/icon';
 import { IconButton } from '../../../components/icon-button';
@@ -9,24 +9,11 @@ import { Text } from '../../../components/text';
 import { outside } from '../../../core/outside';
 import { useMe } from '../../../core/session-state';
 import { radius, space } from '../../../core/theme';
-import { hasLost } from '../history/pages';
-import { useRooms } from '../history/rooms';
 import { useMemberColor } from '../member-color';
 import type { UnsentPhoto } from '../outbox/outgoing';
 import type { Quote } from '../quote';
 import { directionOf, excerptOf, UNAVAILABLE } from '../words';
-import { changeDraft, dropOriginalFromDraft } from './drafts';
-
-/** No live event tells of a block, or of a deletion while the phone was offline. History does. */
-function useDropLostOriginal(conversationId: string, { messageId, original }: Quote): void {
-  const isLost = useRooms((rooms) => {
-    const page = rooms[conversationId]?.page;
-    return !!page && !!original && hasLost(page, original.seq);
-  });
-  useEffect(() => {
-    if (isLost) dropOriginalFromDraft(conversationId, messageId);
-  }, [isLost, conversationId, messageId]);
-}
+import { changeDraft } from './drafts';
 
 export function ReplyBar(props: { conversationId: string; quote: Quote }): ReactNode {
   const { conversationId, quote } = props;
@@ -34,7 +21,6 @@ export function ReplyBar(props: { conversationId: string; quote: Quote }): React
   const color = useMemberColor(original?.sender.id);
   const name = original?.sender.id === useMe().id ? 'yourself' : original?.sender.displayName;
   const excerpt = original ? excerptOf(original.text) : UNAVAILABLE;
-  useDropLostOriginal(conversationId, quote);
 
   return (
     <View aria-live="polite" style={rowStyles.row}>

@@ -17,9 +17,9 @@ function changeOutbox(change: (messages: Outgoing[]) => Outgoing[]): void {
   useOutbox.setState(({ messages }) => ({ messages: change(messages) }));
 }
 
-/** Writes the outbox to storage and waits. A phone whose storage is full must still send. */
+/** Writes the outbox to storage and waits. */
 export async function saveOutbox(): Promise<void> {
-  await Promise.allSettled([useOutbox.setState(useOutbox.getState())]);
+  await useOutbox.setState(useOutbox.getState());
 }
 
 export function addToOutbox(

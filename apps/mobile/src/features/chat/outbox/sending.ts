@@ -20,6 +20,8 @@ function setAside({ clientId, conversationId }: Outgoing, error: unknown, canRet
 
   const message = describeError(error);
   updateOutgoing(clientId, { problem: { message, canRetry } });
+  // It will never be sent, and the member may have lost the chat that the quoted words are from.
+  if (!canRetry) updateOutgoing(clientId, { quote: null });
   if (roomOf(conversationId)) return;
   showToast({
     kind: 'problem',
