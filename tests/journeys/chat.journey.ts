@@ -95,6 +95,21 @@ test('a quoted message at the very top of what is loaded is centred too', async 
   await expectCentred(page, 'Message 72');
 });
 
+test('a quoted message that is taller than the screen shows its start', async ({
+  world,
+  openApp,
+}) => {
+  const { page, maya, chat } = await openLongChat({ world, openApp }, { count: 20, quoted: 1 });
+  const recipe = await maya.send(chat, `Recipe${'\nStir'.repeat(80)}`);
+  await maya.send(chat, { text: 'Easy', replyToId: recipe.id });
+
+  await tap(page, /^Quote of Maya: Recipe/);
+
+  const original = page.getByText(/^Recipe(\s+Stir){80}/);
+  await restingPlaceOf(original);
+  expect((await original.boundingBox()).y).toBeGreaterThan(0);
+});
+
 test('at the end, the list follows a burst of messages', async ({ world, openApp }) => {
   const { page, maya, chat } = await openLongChat({ world, openApp }, { count: 40, quoted: 1 });
 

@@ -15,7 +15,17 @@ interface Travel {
   stop: () => void;
 }
 
-/** Scrolls the list to each new destination. A message is centred, and highlighted for a moment. */
+/** A row is centred above the keyboard. One that does not fit there shows its start, as quoted. */
+function placeFor(
+  list: FlashListRef<Row>,
+  index: number,
+): { viewPosition: number; viewOffset?: number } {
+  const covered = KeyboardController.isVisible() ? KeyboardController.state().height : 0;
+  const fits = (list.getLayout(index)?.height ?? 0) <= list.getWindowSize().height - covered;
+  return fits ? { viewPosition: 0.5, viewOffset: covered / 2 } : { viewPosition: 0 };
+}
+
+/** Scrolls the list to each new destination, and highlights its message for a moment. */
 export function useTravel(
   list: RefObject<FlashListRef<Row> | null>,
   rows: Row[],
@@ -33,8 +43,7 @@ export function useTravel(
 
     async function scroll(animated: boolean): Promise<void> {
       if (index === null) return list.current?.scrollToEnd({ animated: glides });
-      const viewOffset = KeyboardController.isVisible() ? KeyboardController.state().height / 2 : 0;
-      await list.current?.scrollToIndex({ index, animated, viewPosition: 0.5, viewOffset });
+      await list.current?.scrollToIndex({ index, animated, ...placeFor(list.current, index) });
     }
 
     // A new list undoes the first glide as it finds its own place, and a glide can fall short.
