@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { meSchema } from './me';
 import type { ErrorKinds, Rate, Routes } from './route';
+import { withPlainDigits } from './text';
 
 export const SIGN_IN_CODE = { digits: 6, minutes: 10, attempts: 5 } as const;
 export const CODES_PER_ADDRESS: Rate = { count: 5, seconds: 15 * 60 };
@@ -23,7 +24,7 @@ export const emailSchema = z
 
 export const signInCodeSchema = z
   .string()
-  .overwrite((text) => toPlainCharacters(text).replace(/[\s-]/g, ''))
+  .overwrite((text) => withPlainDigits(toPlainCharacters(text)).replace(/[\s-]/g, ''))
   .regex(new RegExp(`^\\d{${SIGN_IN_CODE.digits}}$`), `Enter the ${SIGN_IN_CODE.digits} digits`);
 
 /** `user` is null until the account has finished onboarding. */

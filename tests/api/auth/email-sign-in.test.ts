@@ -59,6 +59,14 @@ test('a pasted code may hold spaces', async () => {
   expect(await verify(` ${code.slice(0, 3)} ${code.slice(3)}\n`)).toHaveProperty('token');
 });
 
+test('a code may be typed in Arabic digits', async () => {
+  const code = await askForCode();
+
+  const typed = code.replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'[digit]);
+
+  expect(await verify(typed)).toHaveProperty('token');
+});
+
 test('a code works once', async () => {
   const code = await askForCode();
   await verify(code);
