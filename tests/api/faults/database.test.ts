@@ -73,6 +73,8 @@ test('the same session and socket work again once the database is back', async (
 test('an email whose job lost the database halfway goes out later', async () => {
   const { ctx } = world.server;
   const warn = vi.spyOn(ctx.log, 'warn');
+  // The queue prints a trace for each worker that was asking for a job at that moment.
+  vi.spyOn(console, 'trace').mockReturnValue();
   vi.spyOn(ctx.mailer, 'send').mockImplementationOnce(async () => {
     database.cut();
     throw new Error('The whole network is down');
