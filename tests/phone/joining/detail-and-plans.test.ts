@@ -61,6 +61,15 @@ describe('the detail', () => {
 
     expect(await screen.findByText('This event isn’t available.')).toBeOnTheScreen();
   });
+
+  test('one that is not available offers the way back', async () => {
+    await openDetail(await host.createEvent());
+    await host.block(me);
+
+    await tap('Go back');
+
+    expect(await screen.findByRole('button', { name: 'New event' })).toBeOnTheScreen();
+  });
 });
 
 describe('Plans', () => {

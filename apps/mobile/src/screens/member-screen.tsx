@@ -31,7 +31,7 @@ function SafetyMenuButton({ member }: { member: Member }): ReactNode {
       label="More"
       onPress={() =>
         showMenu([
-          { icon: 'flag', title: 'Report', run: report },
+          { icon: 'flag', title: 'Report', danger: true, run: report },
           { icon: 'ban', title: 'Block', danger: true, run: block },
         ])
       }

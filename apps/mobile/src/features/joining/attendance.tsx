@@ -18,7 +18,7 @@ import {
 } from './words';
 
 function GuestsCard({ event }: { event: EventView }): ReactNode {
-  const caption = describeFriendsGoing(event.friendsGoing) ?? 'See the guest list';
+  const caption = describeFriendsGoing(event) ?? 'See the guest list';
 
   return (
     <Card

@@ -7,8 +7,9 @@ test.each([
   [2, 2, '2 / 2', '2 going. No seats left'],
   [7, null, '7 going', '7 going'],
 ])('%s of %s seats reads "%s"', (participantCount, maxParticipants, shown, spoken) => {
-  expect(describeCount({ participantCount, maxParticipants })).toBe(shown);
-  expect(speakSeats({ participantCount, maxParticipants })).toBe(spoken);
+  const event = { participantCount, maxParticipants, status: 'scheduled' };
+  expect(describeCount(event)).toBe(shown);
+  expect(speakSeats(event)).toBe(spoken);
 });
 
 test.each([
@@ -17,7 +18,17 @@ test.each([
   [['Leo', 'Priya'], 'Your friends Leo and Priya are going'],
   [['Leo', 'Priya', 'Ines', 'Theo'], 'Your friends Leo, Priya and 2 more are going'],
 ])('the friends %j read as %s', (names, words) => {
-  expect(describeFriendsGoing(names.map((displayName) => ({ displayName })))).toBe(words);
+  const friendsGoing = names.map((displayName) => ({ displayName }));
+  expect(describeFriendsGoing({ friendsGoing, status: 'scheduled' })).toBe(words);
+});
+
+test.each([
+  ['ended', '7 went', 'Your friend Leo went'],
+  ['cancelled', '7 had joined', 'Your friend Leo had joined'],
+])('no one is still going to an event that is %s', (status, count, friends) => {
+  const event = { status, participantCount: 7, friendsGoing: [{ displayName: 'Leo' }] };
+  expect(describeCount(event)).toBe(count);
+  expect(describeFriendsGoing(event)).toBe(friends);
 });
 
 test.each([

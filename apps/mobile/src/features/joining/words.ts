@@ -2,13 +2,18 @@ import {
   CATEGORY_NAMES,
   type EventView,
   type JoinRequest,
-  type Member,
   type Seats,
   seatsLeft,
 } from '@hereabouts/contract';
 import { counted, describeDistance, dotted } from '../../core/words';
 
 const FEW_SEATS = 3;
+const GOING: Record<EventView['status'], string> = {
+  scheduled: 'going',
+  ended: 'went',
+  cancelled: 'had joined',
+  hidden: 'had joined',
+};
 
 /** "Leo", "Leo and Priya", "Leo, Priya and 2 more". */
 function listed(names: string[]): string {
@@ -17,8 +22,10 @@ function listed(names: string[]): string {
 }
 
 /** "7 / 12", or "7 going" without a limit. */
-export function describeCount({ participantCount, maxParticipants }: Seats): string {
-  return maxParticipants ? `${participantCount} / ${maxParticipants}` : `${participantCount} going`;
+export function describeCount({ participantCount, maxParticipants, status }: EventView): string {
+  return maxParticipants
+    ? `${participantCount} / ${maxParticipants}`
+    : `${participantCount} ${GOING[status]}`;
 }
 
 export function describeSeatsLeft(event: Seats): string {
@@ -33,15 +40,17 @@ export function isNearlyFull(event: EventView): boolean {
 }
 
 /** For a screen reader, which would read "7 / 12" as a date or a fraction. */
-export function speakSeats(event: Seats): string {
-  const going = `${event.participantCount} going`;
-  return event.maxParticipants ? `${going}. ${describeSeatsLeft(event)}` : going;
+export function speakSeats(event: EventView): string {
+  const going = `${event.participantCount} ${GOING[event.status]}`;
+  const hasSeats = event.status === 'scheduled' && event.maxParticipants !== null;
+  return hasSeats ? `${going}. ${describeSeatsLeft(event)}` : going;
 }
 
-export function describeFriendsGoing(friends: Member[]): string | null {
+export function describeFriendsGoing({ friendsGoing: friends, status }: EventView): string | null {
   if (friends.length === 0) return null;
   const names = listed(friends.map(({ displayName }) => displayName));
-  return friends.length === 1 ? `Your friend ${names} is going` : `Your friends ${names} are going`;
+  const [who, are] = friends.length === 1 ? ['friend', 'is'] : ['friends', 'are'];
+  return `Your ${who} ${names} ${status === 'scheduled' ? `${are} going` : GOING[status]}`;
 }
 
 /** "Riverwalk · 1 km", or "about 2 km" for an outsider to a private event. */

@@ -49,7 +49,6 @@ export function Benefits({ leading }: { leading: PremiumBenefit }): ReactNode {
         <View style={styles.watermark}>
           <Icon name={lead.icon} size={150} tone="onFill" />
         </View>
-        <Icon name={lead.icon} size={32} tone="onFill" />
         <Text variant="title" tone="onFill">
           {lead.title}
         </Text>
