@@ -43,6 +43,12 @@ test('a birth date that does not exist is refused', async () => {
   expect(await screen.findByText('Enter a real month, day and year')).toBeOnTheScreen();
 });
 
+test('a birth date may be typed with slashes', async () => {
+  await introduce({ month: '5/', day: '7/' });
+
+  expect(await screen.findByText('Step 2 of 4')).toBeOnTheScreen();
+});
+
 test('the four steps make the profile', async () => {
   await tap('Woman', 'radio');
   await introduce();

@@ -1,3 +1,4 @@
+import { digitsOf } from '@hereabouts/contract';
 import { type ReactNode, useRef } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
 import { Text } from '../../components/text';
@@ -31,7 +32,7 @@ export function BirthDateField({ value, problem, onChange }: Props): ReactNode {
             value={value.month}
             style={look}
             onChangeText={(month) => {
-              onChange({ ...value, month });
+              onChange({ ...value, month: digitsOf(month) });
               if (month.length === 2) dayInput.current?.focus();
             }}
           />
@@ -47,7 +48,7 @@ export function BirthDateField({ value, problem, onChange }: Props): ReactNode {
             value={value.day}
             style={look}
             onChangeText={(day) => {
-              onChange({ ...value, day });
+              onChange({ ...value, day: digitsOf(day) });
               if (day.length === 2) yearInput.current?.focus();
             }}
           />
@@ -62,7 +63,7 @@ export function BirthDateField({ value, problem, onChange }: Props): ReactNode {
             maxLength={4}
             value={value.year}
             style={look}
-            onChangeText={(year) => onChange({ ...value, year })}
+            onChangeText={(year) => onChange({ ...value, year: digitsOf(year) })}
           />
         </View>
       </View>

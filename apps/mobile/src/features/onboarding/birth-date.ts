@@ -6,5 +6,5 @@ export interface TypedDate {
 
 /** `YYYY-MM-DD` from what was typed. Whether that day exists is for the schema to say. */
 export function toCalendarDate({ year, month, day }: TypedDate): string {
-  return [year, month, day].map((part) => part.normalize('NFKC').trim().padStart(2, '0')).join('-');
+  return [year, month, day].map((part) => part.padStart(2, '0')).join('-');
 }
