@@ -29,10 +29,21 @@ const App = createApp({
   datePicker: createStandInDatePicker(),
 });
 
+/** In a frame of its own, the app measures a window of a phone's size. */
+function PhoneFrame(): ReactNode {
+  return (
+    <>
+      <aside>
+        Test logins and sign-in codes are under “dev” →
+        <p>With a mouse, hold Shift to scroll sideways.</p>
+      </aside>
+      <iframe title="Hereabouts" src={`/phone${location.search}`} />
+    </>
+  );
+}
+
 function Preview(): ReactNode {
-  // In a frame of its own, the app measures a window of a phone's size.
-  if (innerWidth > WIDEST_PHONE)
-    return <iframe title="Hereabouts" src={`/phone${location.search}`} />;
+  if (innerWidth > WIDEST_PHONE) return <PhoneFrame />;
   return (
     <>
       <App />

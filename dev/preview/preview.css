@@ -10,6 +10,16 @@ iframe {
   border-radius: 36px;
 }
 
+aside {
+  position: fixed;
+  top: 41%;
+  right: calc(50% + 210px);
+  max-width: 190px;
+  color: white;
+  font: 15px/1.4 sans-serif;
+  text-align: right;
+}
+
 /* A phone has neither scroll bars nor focus rings around its fields. */
 * {
   scrollbar-width: none;
