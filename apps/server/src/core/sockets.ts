@@ -36,6 +36,14 @@ async function viewerOf(ctx: Context, { handshake }: Socket): Promise<Viewer> {
   return viewer;
 }
 
+/** A sign-out or suspension that came during the handshake found no socket to close. */
+function closeIfShutOut(ctx: Context, socket: Socket): void {
+  viewerOf(ctx, socket).catch((error: unknown) => {
+    const { code } = toRefusal(error, ctx.log);
+    if (code === 'signed_out' || code === 'suspended') socket.disconnect(true);
+  });
+}
+
 /** Serves one socket event of the contract, behind the same checks as an HTTP route. */
 export function socketEvent<Name extends ClientEventName>(
   name: Name,
@@ -91,8 +99,7 @@ export function acceptSockets(ctx: Context, events: SocketEvent[]): () => Promis
     // As Socket.IO's tuning guide advises: nothing needs the HTTP request from here on.
     Object.assign(socket.conn, { request: null });
 
-    // A sign-out or suspension during the handshake found no socket to close.
-    viewerOf(ctx, socket).catch(() => socket.disconnect(true));
+    closeIfShutOut(ctx, socket);
 
     // One event at a time, so that a connection's messages are stored in the order it sent them.
     let lastTurn = Promise.resolve();
