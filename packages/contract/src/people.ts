@@ -69,7 +69,6 @@ const memberProfileSchema = memberSchema.extend({
 export type MemberProfile = z.infer<typeof memberProfileSchema>;
 
 const visitSchema = z.object({ member: memberSchema, visitedAt: z.iso.datetime() });
-export type Visit = z.infer<typeof visitSchema>;
 
 const visitorsPageSchema = z.object({
   /** Always empty for a free member. */

@@ -1,7 +1,7 @@
 import { api, appPaths } from '@hereabouts/contract';
 import { usePretendLocation } from '@hereabouts/dev/stand-ins/location';
-import { fireEvent, screen } from '@testing-library/react-native';
-import { askToBeFriends, birthDateAged, kmAway } from '../../support/people';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { askToBeFriends, birthDateAged, kmAway, namesInPeople } from '../../support/people';
 import { openTab, setUpPhone, tap } from '../support';
 
 const { world, phone } = setUpPhone();
@@ -106,6 +106,14 @@ describe('People', () => {
 
     expect(await screen.findAllByText('Offline')).not.toHaveLength(0);
     expect(await findMayasRow()).toBeOnTheScreen();
+  });
+
+  test('a member who has turned location off is no longer listed to others', async () => {
+    usePretendLocation.setState({ access: 'denied' });
+
+    await openPeople();
+
+    await waitFor(async () => expect(await namesInPeople(maya)).toEqual([]));
   });
 
   test('without location it says why, and fills once location is on', async () => {

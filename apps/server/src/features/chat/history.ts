@@ -48,7 +48,7 @@ function splitOf({ before, after, around, limit }: PageQuery): Split {
   return { seq: HIGHEST_SEQ, olderCount: limit, newerCount: 0 };
 }
 
-export async function readPage(
+export async function readMessages(
   ctx: Context,
   viewerId: string,
   conversationId: string,

@@ -4,7 +4,7 @@ import { route } from '../../core/route';
 import { socketEvent } from '../../core/sockets';
 import { listConversations, readConversation } from './conversation-view';
 import { deleteOwnMessage } from './erase-message';
-import { readPage } from './history';
+import { readMessages } from './history';
 import { markRead, openConversation } from './read-markers';
 import { sendMessage } from './send-message';
 
@@ -17,7 +17,7 @@ export const chat: Feature = {
       readConversation(ctx, viewer.id, params.id),
     ),
     route(api.getMessages, (ctx, { viewer, params, query }) =>
-      readPage(ctx, viewer.id, params.id, query),
+      readMessages(ctx, viewer.id, params.id, query),
     ),
     route(api.deleteMessage, (ctx, { viewer, params }) =>
       deleteOwnMessage(ctx, viewer.id, params.id),
