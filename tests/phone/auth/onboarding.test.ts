@@ -91,11 +91,26 @@ test('a photo that failed to upload can be retried without picking it again', as
   phone.link.cut();
   await tap('Add a photo');
   await tap('Take a photo');
-  await screen.findByText(/^No answer from Hereabouts/);
+  await screen.findByText(/^The photo wasn’t added/);
   phone.link.restore();
 
   await tap('Retry');
 
   expect(await screen.findByText('Change photo')).toBeOnTheScreen();
   expect(phone.outside.photos.pick).toHaveBeenCalledTimes(1);
+});
+
+test('a photo that fails after the newcomer has gone on says so on the last step', async () => {
+  await introduce();
+  await goOnFrom('What are you into?');
+  phone.link.swallow('requests');
+  await tap('Add a photo');
+  await tap('Take a photo');
+  await screen.findByRole('button', { name: 'Add a photo', busy: true });
+  await goOnFrom('Show your face');
+  await screen.findByText('Where are you?');
+
+  phone.link.cut();
+
+  expect(await screen.findByText(/^The photo wasn’t added/)).toBeOnTheScreen();
 });

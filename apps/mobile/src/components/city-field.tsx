@@ -1,6 +1,7 @@
 import { api, type City, isBlank } from '@hereabouts/contract';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
+import { useIsOnline } from '../core/online';
 import { queryFor } from '../core/queries';
 import { useSettled } from '../core/use-settled';
 import { describeRegion } from '../core/words';
@@ -8,8 +9,7 @@ import { Card } from './card';
 import { EmptyState } from './empty-state';
 import { Loaded } from './loaded';
 import { Row } from './row';
-import { Sheet } from './sheet';
-import { TextField } from './text-field';
+import { SearchSheet } from './search-sheet';
 
 function CityMatches({
   text,
@@ -20,7 +20,7 @@ function CityMatches({
 }): ReactNode {
   const search = useQuery({
     ...queryFor(api.searchCities, { query: { q: useSettled(text) } }),
-    placeholderData: keepPreviousData,
+    placeholderData: useIsOnline() ? keepPreviousData : undefined,
   });
 
   if (search.data?.cities.length === 0) {
@@ -45,23 +45,6 @@ function CityMatches({
   );
 }
 
-function CitySearch({ onChoose }: { onChoose: (city: City) => void }): ReactNode {
-  const [text, setText] = useState('');
-  return (
-    <>
-      <TextField
-        label="Search cities"
-        value={text}
-        autoFocus
-        autoCorrect={false}
-        enterKeyHint="search"
-        onChangeText={setText}
-      />
-      {!isBlank(text) && <CityMatches text={text} onChoose={onChoose} />}
-    </>
-  );
-}
-
 interface Props {
   value: City | null;
   onChange: (city: City) => void;
@@ -69,6 +52,11 @@ interface Props {
 
 export function CityField({ value, onChange }: Props): ReactNode {
   const [isSearching, setIsSearching] = useState(false);
+
+  function choose(city: City): void {
+    setIsSearching(false);
+    onChange(city);
+  }
 
   return (
     <Card>
@@ -79,14 +67,9 @@ export function CityField({ value, onChange }: Props): ReactNode {
         onPress={() => setIsSearching(true)}
       />
       {isSearching && (
-        <Sheet tall title="Your city" onClose={() => setIsSearching(false)}>
-          <CitySearch
-            onChoose={(city) => {
-              setIsSearching(false);
-              onChange(city);
-            }}
-          />
-        </Sheet>
+        <SearchSheet title="Your city" label="Search cities" onClose={() => setIsSearching(false)}>
+          {(text) => !isBlank(text) && <CityMatches text={text} onChoose={choose} />}
+        </SearchSheet>
       )}
     </Card>
   );

@@ -21,22 +21,16 @@ function Problem(props: ComponentProps<typeof EmptyState>): ReactNode {
   );
 }
 
-interface Props<Data> {
-  query: { data: Data | undefined; error: Error | null; refetch: () => unknown };
+interface NotLoadedProps {
+  query: { error: Error | null; refetch: () => unknown };
   skeleton?: ReactNode;
-  children: (data: Data) => ReactNode;
 }
 
-/** Shows a query's data, however old. Without any, it shows why: loading, offline or an error. */
-export function Loaded<Data>({
-  query,
-  skeleton = <SkeletonRows />,
-  children,
-}: Props<Data>): ReactNode {
-  const { data, error, refetch } = query;
+/** Shows why a query has no data: loading, offline or an error. */
+export function NotLoaded({ query, skeleton = <SkeletonRows /> }: NotLoadedProps): ReactNode {
+  const { error, refetch } = query;
   const isOnline = useIsOnline();
 
-  if (data !== undefined) return children(data);
   if (error instanceof Failure && !error.isPassing) {
     return (
       <Problem
@@ -67,4 +61,15 @@ export function Loaded<Data>({
     );
   }
   return skeleton;
+}
+
+interface LoadedProps<Data> extends NotLoadedProps {
+  query: NotLoadedProps['query'] & { data: Data | undefined };
+  children: (data: Data) => ReactNode;
+}
+
+/** Shows a query's data, however old, or else why there is none. */
+export function Loaded<Data>({ query, skeleton, children }: LoadedProps<Data>): ReactNode {
+  if (query.data === undefined) return <NotLoaded query={query} skeleton={skeleton} />;
+  return children(query.data);
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type DimensionValue, View } from 'react-native';
+import { type DimensionValue, View, type ViewProps } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { radius, space, useTheme } from '../core/theme';
 import { Card } from './card';
@@ -26,14 +26,14 @@ export function Bone({ width, height, round }: BoneProps): ReactNode {
   return <Animated.View style={[shape, !useReducedMotion() && PULSE]} />;
 }
 
+/** Holds the bones of whatever is loading, as one element for a screen reader. */
+export function Skeleton(props: ViewProps): ReactNode {
+  return <View accessible role="progressbar" aria-label="Loading" {...props} />;
+}
+
 export function SkeletonRows(): ReactNode {
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label="Loading"
-      style={{ gap: space.md, padding: space.gutter, paddingTop: space.md }}
-    >
+    <Skeleton style={{ gap: space.md, padding: space.gutter, paddingTop: space.md }}>
       {[1, 0.75, 0.5, 0.25].map((opacity) => (
         <Card key={opacity} tight style={[rowStyles.row, { opacity }]}>
           <Bone width={52} height={52} />
@@ -43,6 +43,6 @@ export function SkeletonRows(): ReactNode {
           </View>
         </Card>
       ))}
-    </View>
+    </Skeleton>
   );
 }

@@ -12,10 +12,8 @@ export function useIsUploadingPhoto(): boolean {
   return useIsMutating(PHOTO_UPLOAD) > 0;
 }
 
-interface PhotoUpload {
+export interface PhotoUpload {
   pick: () => Promise<void>;
-  /** The photo that is on its way, or that failed to go. */
-  waiting: LocalPhoto | undefined;
   isUploading: boolean;
   problem: string | undefined;
   retry: () => void;
@@ -26,7 +24,7 @@ export function usePhotoUpload(
   purpose: PhotoPurpose,
   onUploaded: (url: string) => void,
 ): PhotoUpload {
-  const { mutate, variables, error, isPending, isSuccess } = useMutation({
+  const { mutate, variables, error, isPending } = useMutation({
     ...PHOTO_UPLOAD,
     mutationFn: (photo: LocalPhoto) => uploadPhoto(photo.uri, purpose),
     onSuccess: ({ url }) => onUploaded(url),
@@ -39,7 +37,6 @@ export function usePhotoUpload(
       const photo = await pickPhoto();
       if (photo) mutate(photo);
     },
-    waiting: isSuccess ? undefined : variables,
     isUploading: isPending,
     problem: error ? describeError(error) : undefined,
     retry: () => variables && mutate(variables),

@@ -3,9 +3,9 @@ import { FormProvider } from 'react-hook-form';
 import { Scroll } from '../components/scroll';
 import { Steps } from '../components/steps';
 import { Text } from '../components/text';
+import { UploadProblem } from '../components/upload-problem';
 import { goBack } from '../core/navigate';
 import type { ScreenProps } from '../core/routes';
-import { CoverUploadProblem } from '../features/events/cover-field';
 import { useCreateEvent } from '../features/events/use-create-event';
 import { WhatFields } from '../features/events/what-fields';
 import { WhenFields } from '../features/events/when-fields';
@@ -34,7 +34,7 @@ export function CreateEventScreen({ route }: ScreenProps<'CreateEvent'>): ReactN
           )}
           {step === 3 && <WhoFields />}
           {step > 0 && <ZoneNote />}
-          <CoverUploadProblem upload={coverUpload} />
+          <UploadProblem upload={coverUpload} />
         </Scroll>
       </Steps>
     </FormProvider>

@@ -1,7 +1,7 @@
 import type { EventView } from '@hereabouts/contract';
 import type { ReactNode } from 'react';
 import { Header } from '../components/header';
-import { Loaded } from '../components/loaded';
+import { NotLoaded } from '../components/loaded';
 import { showMenu } from '../components/prompts';
 import { Screen } from '../components/screen';
 import type { Refresh } from '../components/scroll';
@@ -57,9 +57,7 @@ export function EventScreen({ route }: ScreenProps<'Event'>): ReactNode {
 
   return (
     <Screen header={<Header title="Event" />}>
-      <Loaded query={query} skeleton={<EventSkeleton />}>
-        {() => null}
-      </Loaded>
+      <NotLoaded query={query} skeleton={<EventSkeleton />} />
     </Screen>
   );
 }

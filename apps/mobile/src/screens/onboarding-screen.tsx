@@ -3,6 +3,7 @@ import { FormProvider } from 'react-hook-form';
 import { showMenu } from '../components/prompts';
 import { Scroll } from '../components/scroll';
 import { Steps } from '../components/steps';
+import { UploadProblem } from '../components/upload-problem';
 import { goTo } from '../core/navigate';
 import { signOut } from '../core/session';
 import { useAwaitAdmission } from '../features/account/use-await-admission';
@@ -13,7 +14,7 @@ import { PhotoStep } from '../features/onboarding/photo-step';
 import { useOnboarding } from '../features/onboarding/use-onboarding';
 
 export function OnboardingScreen(): ReactNode {
-  const { form, steps } = useOnboarding();
+  const { form, steps, photoUpload } = useOnboarding();
   useAwaitAdmission();
 
   function offerWaysOut(): void {
@@ -34,8 +35,13 @@ export function OnboardingScreen(): ReactNode {
         <Scroll key={steps.step}>
           {steps.step === 0 && <AboutStep />}
           {steps.step === 1 && <InterestsStep />}
-          {steps.step === 2 && <PhotoStep />}
-          {steps.step === 3 && <LocationStep />}
+          {steps.step === 2 && <PhotoStep upload={photoUpload} />}
+          {steps.step === 3 && (
+            <>
+              <UploadProblem upload={photoUpload} />
+              <LocationStep />
+            </>
+          )}
         </Scroll>
       </Steps>
     </FormProvider>

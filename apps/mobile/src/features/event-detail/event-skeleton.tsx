@@ -1,19 +1,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { rowStyles } from '../../components/row';
-import { Bone } from '../../components/skeleton';
+import { Bone, Skeleton } from '../../components/skeleton';
 import { size, space } from '../../core/theme';
 
 const FACT_WIDTHS = ['55%', '70%', '35%'] as const;
 
 export function EventSkeleton(): ReactNode {
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label="Loading"
-      style={{ gap: space.md, padding: space.gutter }}
-    >
+    <Skeleton style={{ gap: space.md, padding: space.gutter }}>
       <Bone width="100%" height={104} />
       <Bone width={130} height={size.chip} round />
       <Bone width="75%" height={36} />
@@ -24,6 +19,6 @@ export function EventSkeleton(): ReactNode {
         </View>
       ))}
       <Bone width="100%" height={112} />
-    </View>
+    </Skeleton>
   );
 }

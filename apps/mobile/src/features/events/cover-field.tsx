@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
-import { Banner } from '../../components/banner';
 import { Button } from '../../components/button';
 import { IconButton } from '../../components/icon-button';
 import { Photo } from '../../components/photo';
 import { FieldProblem } from '../../components/text-field';
+import type { PhotoUpload } from '../../components/use-photo-upload';
 import { radius, space, themedStyles } from '../../core/theme';
 import type { EventValues } from './event-values';
-import type { CoverUpload } from './use-event-form';
 
-export function CoverField({ upload }: { upload: CoverUpload }): ReactNode {
+export function CoverField({ upload }: { upload: PhotoUpload }): ReactNode {
   const styles = useStyles();
   const { control } = useFormContext<EventValues>();
   const { field: cover, fieldState } = useController({ control, name: 'coverUrl' });
@@ -39,18 +38,6 @@ export function CoverField({ upload }: { upload: CoverUpload }): ReactNode {
       />
       <FieldProblem problem={fieldState.error?.message} />
     </>
-  );
-}
-
-export function CoverUploadProblem({ upload }: { upload: CoverUpload }): ReactNode {
-  if (!upload.problem) return null;
-  return (
-    <Banner
-      icon="alert-circle"
-      tone="danger"
-      message={`The cover photo wasn’t added. ${upload.problem}`}
-      action={{ label: 'Retry', onPress: upload.retry }}
-    />
   );
 }
 

@@ -7,9 +7,9 @@ import { Button } from '../../components/button';
 import { Screen } from '../../components/screen';
 import { Scroll } from '../../components/scroll';
 import { Text } from '../../components/text';
+import { UploadProblem } from '../../components/upload-problem';
 import { useIsOnline } from '../../core/online';
 import { space } from '../../core/theme';
-import { CoverUploadProblem } from './cover-field';
 import { useEditEvent } from './use-edit-event';
 import { WhatFields } from './what-fields';
 import { WhenFields } from './when-fields';
@@ -29,7 +29,7 @@ export function EditEventForm({
 
   const footer = (
     <>
-      <CoverUploadProblem upload={coverUpload} />
+      <UploadProblem upload={coverUpload} />
       <Button
         label="Save"
         busy={form.formState.isSubmitting || coverUpload.isUploading}

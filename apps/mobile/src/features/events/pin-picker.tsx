@@ -5,6 +5,8 @@ import { Button } from '../../components/button';
 import { Glass } from '../../components/glass';
 import { Icon } from '../../components/icon';
 import { IconButton } from '../../components/icon-button';
+import { PlaceResults } from '../../components/place-results';
+import { SearchSheet } from '../../components/search-sheet';
 import { Tappable } from '../../components/tappable';
 import { Text } from '../../components/text';
 import { outside } from '../../core/outside';
@@ -12,7 +14,6 @@ import { cameraOn } from '../../core/place-camera';
 import { usePosition } from '../../core/position';
 import { radius, size, space, themedStyles } from '../../core/theme';
 import { type Camera, degreesPerPoint, type MapHandle, ZOOM } from '../../device/maps';
-import { PlaceSearchSheet } from './place-search-sheet';
 import { StandingPin } from './standing-pin';
 
 /** A map comes to rest a point or so from where it was sent, which is no drag. */
@@ -92,11 +93,19 @@ export function PinPicker({ category, value, startsLocked = false, onChange }: P
         />
       )}
       {isSearching && (
-        <PlaceSearchSheet
-          near={value}
-          onChoose={(place) => jumpTo(cameraOn(place), place)}
+        <SearchSheet
+          title="Find a place"
+          label="City or place"
           onClose={() => setIsSearching(false)}
-        />
+        >
+          {(text) => (
+            <PlaceResults
+              text={text}
+              near={value}
+              onChoose={(place) => jumpTo(cameraOn(place), place)}
+            />
+          )}
+        </SearchSheet>
       )}
     </View>
   );

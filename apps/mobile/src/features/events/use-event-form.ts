@@ -1,18 +1,16 @@
 import { startProblem } from '@hereabouts/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type DefaultValues, useForm, type UseFormReturn } from 'react-hook-form';
-import { usePhotoUpload } from '../../components/use-photo-upload';
+import { type PhotoUpload, usePhotoUpload } from '../../components/use-photo-upload';
 import { asUtc } from '../../core/wall-clock';
 import type { WallClock } from '../../device/date-picker';
 import { type EventValues, eventValuesSchema } from './event-values';
 import { clockAt, knownSpot } from './spot';
 
-export type CoverUpload = ReturnType<typeof usePhotoUpload>;
-
 export interface EventForm {
   form: UseFormReturn<EventValues>;
   /** Held beside the form, since the host may be on a later step by the time it fails. */
-  coverUpload: CoverUpload;
+  coverUpload: PhotoUpload;
 }
 
 /** Until the time zone under the pin is known, the start is left for the server to judge. */

@@ -2,12 +2,12 @@ import { EVENT_LIMITS } from '@hereabouts/contract';
 import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { FormField } from '../../components/text-field';
+import type { PhotoUpload } from '../../components/use-photo-upload';
 import { CategoryField } from './category-field';
 import { CoverField } from './cover-field';
 import type { EventValues } from './event-values';
-import type { CoverUpload } from './use-event-form';
 
-export function WhatFields({ coverUpload }: { coverUpload: CoverUpload }): ReactNode {
+export function WhatFields({ coverUpload }: { coverUpload: PhotoUpload }): ReactNode {
   const { control } = useFormContext<EventValues>();
   return (
     <>

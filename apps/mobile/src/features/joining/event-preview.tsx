@@ -6,7 +6,7 @@ import { CategoryMark } from '../../components/category';
 import { Icon } from '../../components/icon';
 import { Loaded } from '../../components/loaded';
 import { Chevron, rowStyles } from '../../components/row';
-import { Bone } from '../../components/skeleton';
+import { Bone, Skeleton } from '../../components/skeleton';
 import { Tappable } from '../../components/tappable';
 import { Text } from '../../components/text';
 import { describeStart } from '../../core/event-times';
@@ -83,7 +83,7 @@ function Crowd({ event }: { event: EventView }): ReactNode {
 
 function PreviewSkeleton(): ReactNode {
   return (
-    <View accessible role="progressbar" aria-label="Loading" style={styles.stack}>
+    <Skeleton style={styles.stack}>
       <View style={rowStyles.row}>
         <Bone width={MARK_SIZE} height={MARK_SIZE} />
         <View style={[rowStyles.words, styles.stack]}>
@@ -93,7 +93,7 @@ function PreviewSkeleton(): ReactNode {
       </View>
       <Bone width="55%" height={CROWD_HEIGHT} round />
       <Bone width="100%" height={size.mainButton} />
-    </View>
+    </Skeleton>
   );
 }
 

@@ -1,4 +1,4 @@
-import { api, type City, toNear } from '@hereabouts/contract';
+import { api, type City, snapToGrid, toNear } from '@hereabouts/contract';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
@@ -23,7 +23,9 @@ async function findOwnCity(): Promise<City | null> {
   const point = (await location.lastKnown()) ?? (await findFix());
   if (!point) return null;
 
-  const { cities } = await call(api.searchCities, { query: { near: toNear(point) } });
+  // Addresses get logged, so the exact point stays out of this one.
+  const near = toNear(snapToGrid(point));
+  const { cities } = await call(api.searchCities, { query: { near } });
   return cities[0] ?? null;
 }
 

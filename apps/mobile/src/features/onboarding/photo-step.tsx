@@ -1,35 +1,26 @@
 import type { ReactNode } from 'react';
-import { useController, useFormContext } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { Banner } from '../../components/banner';
 import { Button } from '../../components/button';
 import { CategoryMark } from '../../components/category';
 import { Portrait } from '../../components/portrait';
 import { Tappable } from '../../components/tappable';
 import { Text } from '../../components/text';
-import { usePhotoUpload } from '../../components/use-photo-upload';
+import { UploadProblem } from '../../components/upload-problem';
+import type { PhotoUpload } from '../../components/use-photo-upload';
 import { space } from '../../core/theme';
 import type { OnboardingValues } from './use-onboarding';
 
-export function PhotoStep(): ReactNode {
+export function PhotoStep({ upload }: { upload: PhotoUpload }): ReactNode {
   const { control, getValues } = useFormContext<OnboardingValues>();
-  const { field } = useController({ control, name: 'photoUrls' });
-  const upload = usePhotoUpload('profile', (url) => field.onChange([url]));
-  const [photoUrl = null] = field.value;
+  const [photoUrl = null] = useWatch({ control, name: 'photoUrls' });
   const displayName = getValues('displayName').trim();
 
   return (
     <>
       <Text variant="title">Show your face</Text>
       <Text tone="muted">A clear photo helps hosts say yes. You can also add one later.</Text>
-      {upload.problem && (
-        <Banner
-          icon="alert-circle"
-          tone="danger"
-          message={upload.problem}
-          action={{ label: 'Retry', onPress: upload.retry }}
-        />
-      )}
+      <UploadProblem upload={upload} />
       <View style={styles.portrait}>
         <Tappable aria-label="Your photo" disabled={upload.isUploading} onPress={upload.pick}>
           <Portrait member={{ displayName, photoUrl }} mark="camera" />

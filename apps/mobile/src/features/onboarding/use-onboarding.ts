@@ -2,6 +2,7 @@ import { api, birthDateProblem, citySchema, newProfileSchema } from '@hereabouts
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
+import { type PhotoUpload, usePhotoUpload } from '../../components/use-photo-upload';
 import { hasCode } from '../../core/failure';
 import { call } from '../../core/http';
 import { setMe } from '../../core/session';
@@ -33,7 +34,14 @@ async function saveProfile({ birthDate, city, ...fields }: OnboardingValues): Pr
   await setMe(me);
 }
 
-export function useOnboarding(): { form: UseFormReturn<OnboardingValues>; steps: FormSteps } {
+interface Onboarding {
+  form: UseFormReturn<OnboardingValues>;
+  steps: FormSteps;
+  /** Held beside the form, since the newcomer may be on the next step by the time it fails. */
+  photoUpload: PhotoUpload;
+}
+
+export function useOnboarding(): Onboarding {
   const form = useForm<OnboardingValues>({
     resolver: zodResolver(onboardingSchema),
     mode: 'onTouched',
@@ -52,5 +60,6 @@ export function useOnboarding(): { form: UseFormReturn<OnboardingValues>; steps:
     [['displayName', 'birthDate', 'gender'], ['interests'], ['photoUrls'], ['cityId']],
     saveProfile,
   );
-  return { form, steps };
+  const photoUpload = usePhotoUpload('profile', (url) => form.setValue('photoUrls', [url]));
+  return { form, steps, photoUpload };
 }

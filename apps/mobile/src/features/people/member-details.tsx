@@ -1,12 +1,11 @@
 import type { MemberProfile } from '@hereabouts/contract';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { SectionTitle } from '../../components/card';
 import { CategoryChip } from '../../components/category';
 import { ChipCloud } from '../../components/chip';
 import { EventRow } from '../../components/event-row';
 import { ProfileName } from '../../components/member-row';
-import { Bone } from '../../components/skeleton';
+import { Bone, Skeleton } from '../../components/skeleton';
 import { Text } from '../../components/text';
 import { describeStart } from '../../core/event-times';
 import { goTo } from '../../core/navigate';
@@ -18,16 +17,11 @@ import { PhotoGallery } from './photo-gallery';
 
 export function MemberSkeleton(): ReactNode {
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label="Loading"
-      style={{ gap: space.gutter, padding: space.gutter }}
-    >
+    <Skeleton style={{ gap: space.gutter, padding: space.gutter }}>
       <Bone width="100%" height={280} />
       <Bone width="55%" height={28} />
       <Bone width="85%" height={14} />
-    </View>
+    </Skeleton>
   );
 }
 

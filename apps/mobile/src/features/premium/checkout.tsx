@@ -1,10 +1,9 @@
 import { errorKinds } from '@hereabouts/contract';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 import { Banner } from '../../components/banner';
 import { Button, TextButton } from '../../components/button';
-import { Bone } from '../../components/skeleton';
+import { Bone, Skeleton } from '../../components/skeleton';
 import { useIsOnline } from '../../core/online';
 import { size, space } from '../../core/theme';
 import type { Billing, Plan } from '../../device/billing';
@@ -17,10 +16,10 @@ export function NotOnSale(): ReactNode {
 
 function CheckoutSkeleton(): ReactNode {
   return (
-    <View accessible role="progressbar" aria-label="Loading plans" style={{ gap: space.md }}>
+    <Skeleton style={{ gap: space.md }}>
       <Bone width="100%" height={68} />
       <Bone width="100%" height={size.mainButton} />
-    </View>
+    </Skeleton>
   );
 }
 

@@ -1,12 +1,12 @@
 import { PROFILE_LIMITS } from '@hereabouts/contract';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Banner } from '../../components/banner';
 import { Icon } from '../../components/icon';
 import { Photo } from '../../components/photo';
 import { showMenu } from '../../components/prompts';
 import { Tappable } from '../../components/tappable';
 import { Text } from '../../components/text';
+import { UploadProblem } from '../../components/upload-problem';
 import { usePhotoUpload } from '../../components/use-photo-upload';
 import { radius, space, themedStyles, useTheme } from '../../core/theme';
 
@@ -81,14 +81,7 @@ export function PhotoGrid({ value, onChange }: Props): ReactNode {
           </Tappable>
         ))}
       </View>
-      {upload.problem && (
-        <Banner
-          icon="alert-circle"
-          tone="danger"
-          message={upload.problem}
-          action={{ label: 'Retry', onPress: upload.retry }}
-        />
-      )}
+      <UploadProblem upload={upload} />
     </>
   );
 }

@@ -7,7 +7,7 @@ import { Button } from '../../components/button';
 import { Card } from '../../components/card';
 import { describePose, PosePicture } from '../../components/pose';
 import { Row } from '../../components/row';
-import { Bone } from '../../components/skeleton';
+import { Bone, Skeleton } from '../../components/skeleton';
 import { Text } from '../../components/text';
 import { outside } from '../../core/outside';
 import { useMe } from '../../core/session-state';
@@ -88,11 +88,11 @@ export function PoseStep({ pose, onCameraAllowed }: Props): ReactNode {
 export function PoseSkeleton(): ReactNode {
   const side = usePictureSide();
   return (
-    <View accessible role="progressbar" aria-label="Loading" style={styles.lead}>
+    <Skeleton style={styles.lead}>
       <Bone width={side} height={side} />
       <Bone width="50%" height={22} />
       <Bone width="65%" height={16} />
-    </View>
+    </Skeleton>
   );
 }
 

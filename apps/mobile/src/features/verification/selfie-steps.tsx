@@ -1,7 +1,7 @@
 import { api } from '@hereabouts/contract';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
-import { Loaded } from '../../components/loaded';
+import { NotLoaded } from '../../components/loaded';
 import { queryFor } from '../../core/queries';
 import type { LocalPhoto } from '../../device/photos';
 import { CameraStep } from './camera-step';
@@ -19,9 +19,7 @@ export function SelfieSteps(): ReactNode {
   if (!pose) {
     return (
       <VerificationPage>
-        <Loaded query={query} skeleton={<PoseSkeleton />}>
-          {() => null}
-        </Loaded>
+        <NotLoaded query={query} skeleton={<PoseSkeleton />} />
       </VerificationPage>
     );
   }

@@ -5,7 +5,7 @@ import { EmptyState } from '../../../components/empty-state';
 import { Icon } from '../../../components/icon';
 import { rowStyles } from '../../../components/row';
 import { Scroll } from '../../../components/scroll';
-import { Bone } from '../../../components/skeleton';
+import { Bone, Skeleton } from '../../../components/skeleton';
 import { Text } from '../../../components/text';
 import { goToTab } from '../../../core/navigate';
 import { space } from '../../../core/theme';
@@ -14,14 +14,14 @@ import type { Outgoing } from '../outbox/outgoing';
 
 export function RoomSkeleton(): ReactNode {
   return (
-    <View accessible role="progressbar" aria-label="Loading" style={styles.skeleton}>
+    <Skeleton style={styles.skeleton}>
       <Bone width="62%" height={64} />
       <Bone width="45%" height={44} />
       <View style={styles.own}>
         <Bone width="55%" height={44} />
       </View>
       <Bone width="70%" height={84} />
-    </View>
+    </Skeleton>
   );
 }
 
