@@ -19,7 +19,7 @@ interface Props extends BottomTabBarProps {
 function Fade(): ReactNode {
   const styles = useStyles();
   const { page } = useTheme().colors;
-  const height = useTabBarReach() + space.xl;
+  const height = useTabBarReach();
   return (
     <LinearGradient
       colors={[`${page}00`, page]}
@@ -35,7 +35,7 @@ export function TabCapsule({ state, navigation, badges }: Props): ReactNode {
 
   return (
     <>
-      {TABS[state.index]?.name !== 'Map' && <Fade />}
+      <Fade />
       <Glass role="tablist" style={[styles.capsule, { bottom }]}>
         {TABS.map(({ name, icon }, index) => {
           const isOpen = state.index === index;

@@ -65,7 +65,13 @@ export function Benefits({ leading }: { leading: PremiumBenefit }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  hero: { gap: space.xs, overflow: 'hidden', padding: space.lg, borderRadius: radius.sheet },
+  hero: {
+    gap: space.xs,
+    overflow: 'hidden',
+    padding: space.lg,
+    paddingTop: 2 * space.lg,
+    borderRadius: radius.sheet,
+  },
   watermark: {
     position: 'absolute',
     top: -space.xl,
