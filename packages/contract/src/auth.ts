@@ -5,6 +5,8 @@ import { withPlainDigits } from './text';
 
 export const SIGN_IN_CODE = { digits: 6, minutes: 10, attempts: 5 } as const;
 export const CODES_PER_ADDRESS: Rate = { count: 5, seconds: 15 * 60 };
+/** Each code brings new attempts. Without this, a year of guessing would likely get in. */
+export const DAILY_CODES_PER_ADDRESS: Rate = { count: 20, seconds: 24 * 60 * 60 };
 
 const EMAIL_PATTERN = /^[\p{L}\p{M}\p{N}._%+'=&#~-]+@([\p{L}\p{M}\p{N}-]+\.)+[\p{L}\p{N}-]{2,}$/u;
 const NOT_AN_EMAIL = 'Enter an email address, like name@example.com';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { api } from '@hereabouts/contract';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { Client } from '../../support/client';
 import { MINUTE } from '../../support/time';
 import { setUpWorld } from '../world';
@@ -137,6 +137,16 @@ test('a sixth code for one address has to wait', async () => {
   for (let count = 0; count < 5; count++) await askForCode();
 
   await expect(askForCode()).rejects.toMatchObject({ status: 429, code: 'rate_limited' });
+});
+
+test('an address gets 20 codes a day, however they are spread out', async () => {
+  onTestFinished(() => void vi.useRealTimers());
+  for (let count = 0; count < 20; count++) {
+    await askForCode();
+    vi.setSystemTime(Date.now() + 4 * MINUTE);
+  }
+
+  await expect(askForCode()).rejects.toMatchObject({ code: 'rate_limited' });
 });
 
 test.each([

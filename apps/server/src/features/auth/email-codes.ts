@@ -1,5 +1,5 @@
 import { createHmac, randomInt } from 'node:crypto';
-import { CODES_PER_ADDRESS, SIGN_IN_CODE } from '@hereabouts/contract';
+import { CODES_PER_ADDRESS, DAILY_CODES_PER_ADDRESS, SIGN_IN_CODE } from '@hereabouts/contract';
 import { addMinutes } from 'date-fns';
 import type { Context } from '../../core/context';
 import type { Job } from '../../core/jobs';
@@ -27,6 +27,7 @@ async function mailCode(ctx: Context, email: string, code: string): Promise<void
 
 export async function sendCode(ctx: Context, email: string): Promise<void> {
   await ctx.rateLimits.spend('codes-per-address', email, CODES_PER_ADDRESS);
+  await ctx.rateLimits.spend('daily-codes-per-address', email, DAILY_CODES_PER_ADDRESS);
 
   const code = String(randomInt(10 ** SIGN_IN_CODE.digits)).padStart(SIGN_IN_CODE.digits, '0');
   const fresh = {
