@@ -6,7 +6,7 @@ import { type Tone, typeScale, useTheme } from '../core/theme';
 export const MAX_TEXT_SCALE = 2;
 const MAX_HEADING_SCALE = 1.4;
 
-export type TextVariant = keyof typeof typeScale;
+type TextVariant = keyof typeof typeScale;
 
 interface Props extends TextProps {
   variant?: TextVariant;
