@@ -93,7 +93,7 @@ test('a suspension on one server closes the member’s socket on the other', asy
   const moderator = east.serve(await world.member({ role: 'moderator' }));
   const socket = await guest.connect();
   await host.call(api.report, { body: { targetType: 'user', targetId: guest.id, reason: 'spam' } });
-  const { cases } = await moderator.call(api.listCases);
+  const { cases } = await moderator.call(api.getCases);
 
   await moderator.call(api.resolveCase, {
     params: { id: cases[0].id },

@@ -6,7 +6,7 @@ export function report(reporter, targetType, { id }, fields = {}) {
 }
 
 export async function casesFor(moderator) {
-  return (await moderator.call(api.listCases)).cases;
+  return (await moderator.call(api.getCases)).cases;
 }
 
 export function resolve(moderator, { id, reportCount }, action) {
@@ -48,7 +48,7 @@ export async function sendSelfie(member, bytes) {
 }
 
 export async function selfiesFor(moderator) {
-  return (await moderator.call(api.listVerifications)).requests;
+  return (await moderator.call(api.getVerifications)).requests;
 }
 
 export function review(moderator, { id }, verdict) {

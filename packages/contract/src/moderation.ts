@@ -78,7 +78,7 @@ const suspensionSchema = z.object({
 export type Suspension = z.infer<typeof suspensionSchema>;
 
 export const moderationRoutes = {
-  listCases: {
+  getCases: {
     method: 'GET',
     path: '/moderation/reports',
     summary: 'The head of the report queue: members hidden from People, then the oldest cases',
@@ -93,7 +93,7 @@ export const moderationRoutes = {
     params: idParamsSchema,
     body: resolutionSchema,
   },
-  listVerifications: {
+  getVerifications: {
     method: 'GET',
     path: '/moderation/verifications',
     summary: 'The head of the selfie queue, oldest first',
@@ -108,7 +108,7 @@ export const moderationRoutes = {
     params: idParamsSchema,
     body: z.object({ verdict: verdictSchema }),
   },
-  listSuspensions: {
+  getSuspensions: {
     method: 'GET',
     path: '/moderation/suspensions',
     summary: 'The latest suspensions, or those of members whose name holds `q`',

@@ -33,7 +33,7 @@ export const safetyRoutes = {
     rate: { count: 100, seconds: 60 * 60 },
     body: z.object({ userId: idSchema }),
   },
-  listBlocked: {
+  getBlocked: {
     method: 'GET',
     path: '/blocks',
     summary: 'The members whom this member has blocked, newest first',

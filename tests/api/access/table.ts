@@ -120,7 +120,7 @@ export const ROUTES = {
   unfriend: [MEMBERS, ({ friend }) => ({ params: { id: friend.id } })],
 
   blockMember: [MEMBERS, toTheAsker],
-  listBlocked: [MEMBERS],
+  getBlocked: [MEMBERS],
   unblockMember: [MEMBERS, ({ asker }) => ({ params: { userId: asker.id } })],
   report: [
     { ...MEMBERS, stranger: 'not_found', host: 'not_yourself' },
@@ -132,17 +132,17 @@ export const ROUTES = {
     ({ event }) => ({ body: { selfieUrl: event.coverUrl } }),
   ],
 
-  listCases: [MODERATORS],
+  getCases: [MODERATORS],
   resolveCase: [
     MODERATORS,
     ({ reportCase }) => ({ params: reportCase, body: { action: 'dismiss', reportCount: 1 } }),
   ],
-  listVerifications: [MODERATORS],
+  getVerifications: [MODERATORS],
   reviewVerification: [
     MODERATORS,
     () => ({ params: { id: randomUUID() }, body: { verdict: 'approved' } }),
   ],
-  listSuspensions: [MODERATORS],
+  getSuspensions: [MODERATORS],
   liftSuspension: [MODERATORS, ({ suspended }) => ({ params: { userId: suspended.id } })],
 };
 

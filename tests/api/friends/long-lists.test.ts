@@ -14,7 +14,7 @@ beforeEach(async () => {
 test.each([
   ['friends', api.getFriends, (other) => other.befriend(sam)],
   ['requests', api.getFriendRequests, (other) => askToBeFriends(other, sam)],
-  ['blocked', api.listBlocked, (other) => sam.block(other)],
+  ['blocked', api.getBlocked, (other) => sam.block(other)],
 ])('the %s list goes on to a second page, and misses no one', async (list, route, add) => {
   await Promise.all(crowd.map(add));
 

@@ -14,7 +14,7 @@ beforeEach(async () => {
 });
 
 async function idsBlockedBy(blocker) {
-  return (await blocker.call(api.listBlocked)).blocked.map((block) => block.member.id);
+  return (await blocker.call(api.getBlocked)).blocked.map((block) => block.member.id);
 }
 
 test('only the blocker has the block on their list, once however often they block', async () => {

@@ -166,7 +166,7 @@ describe('a suspended member', () => {
   ])('is found by "%s" %i times', async (q, total) => {
     await suspend(offender);
 
-    expect(await moderator.call(api.listSuspensions, { query: { q } })).toMatchObject({ total });
+    expect(await moderator.call(api.getSuspensions, { query: { q } })).toMatchObject({ total });
   });
 });
 

@@ -24,7 +24,7 @@ test('"remove" closes the queues to a session that is already open', async () =>
 
   await runModerator('remove', moderator.email);
 
-  await expect(moderator.call(api.listCases)).rejects.toMatchObject({ code: 'forbidden' });
+  await expect(moderator.call(api.getCases)).rejects.toMatchObject({ code: 'forbidden' });
 });
 
 test('"list" prints the moderators’ addresses', async () => {

@@ -78,8 +78,8 @@ describe.each(TEST_LOGINS)('$label', ({ email }) => {
 test('the moderator has a case of each kind and two selfies to review', async () => {
   const morgan = await signIn('morgan@hereabouts.test');
 
-  const { cases } = await morgan.call(api.listCases);
-  const selfies = await morgan.call(api.listVerifications);
+  const { cases } = await morgan.call(api.getCases);
+  const selfies = await morgan.call(api.getVerifications);
 
   expect(cases.map(({ targetType }) => targetType).sort()).toEqual(['event', 'message', 'user']);
   expect(selfies.total).toBe(2);

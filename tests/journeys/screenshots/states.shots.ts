@@ -22,8 +22,8 @@ const SCREENS = [
   { name: 'friends', awaits: api.getFriends, link: () => appPaths.friends },
   { name: 'verification', awaits: api.getPose, link: () => appPaths.verification },
   { name: 'visitors', awaits: api.getVisitors, tab: 'Profile', rows: [/^Profile visitors/] },
-  { name: 'blocked', awaits: api.listBlocked, tab: 'Profile', rows: [/^Settings/, /^Blocked/] },
-  { name: 'moderation', awaits: api.listCases, tab: 'Profile', rows: [/^Moderation/] },
+  { name: 'blocked', awaits: api.getBlocked, tab: 'Profile', rows: [/^Settings/, /^Blocked/] },
+  { name: 'moderation', awaits: api.getCases, tab: 'Profile', rows: [/^Moderation/] },
 ];
 
 function addressOf({ path }, serverUrl) {

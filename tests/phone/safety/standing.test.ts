@@ -156,7 +156,7 @@ describe('a member who is suspended with the app open', () => {
     await deleteForGood();
 
     await expect(member.call(api.getMe)).rejects.toMatchObject({ code: 'signed_out' });
-    expect(await moderator.call(api.listSuspensions)).toMatchObject({ total: 0 });
+    expect(await moderator.call(api.getSuspensions)).toMatchObject({ total: 0 });
   });
 });
 

@@ -9,7 +9,7 @@ import { queryFor } from '../core/queries';
 import { BlockedRow } from '../features/safety/blocked-row';
 
 export function BlockedScreen(): ReactNode {
-  const query = usePages((offset) => queryFor(api.listBlocked, { query: { offset } }));
+  const query = usePages((offset) => queryFor(api.getBlocked, { query: { offset } }));
 
   return (
     <Screen header={<Header title="Blocked users" />}>

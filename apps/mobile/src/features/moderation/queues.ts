@@ -12,17 +12,17 @@ import { showDone } from '../../core/toast';
 // Other moderators work the same queues, so each is checked whenever it is opened.
 const ALWAYS_STALE = { staleTime: 0 };
 
-export function useCases(): UseQueryResult<ReplyOf<typeof api.listCases>> {
-  return useQuery({ ...queryFor(api.listCases), ...ALWAYS_STALE });
+export function useCases(): UseQueryResult<ReplyOf<typeof api.getCases>> {
+  return useQuery({ ...queryFor(api.getCases), ...ALWAYS_STALE });
 }
 
-export function useSelfies(): UseQueryResult<ReplyOf<typeof api.listVerifications>> {
-  return useQuery({ ...queryFor(api.listVerifications), ...ALWAYS_STALE });
+export function useSelfies(): UseQueryResult<ReplyOf<typeof api.getVerifications>> {
+  return useQuery({ ...queryFor(api.getVerifications), ...ALWAYS_STALE });
 }
 
-export function useSuspensions(q: string): UseQueryResult<ReplyOf<typeof api.listSuspensions>> {
+export function useSuspensions(q: string): UseQueryResult<ReplyOf<typeof api.getSuspensions>> {
   return useQuery({
-    ...queryFor(api.listSuspensions, { query: { q } }),
+    ...queryFor(api.getSuspensions, { query: { q } }),
     ...ALWAYS_STALE,
     placeholderData: keepPreviousData,
   });
@@ -36,6 +36,6 @@ export function useDecision<Choice>(
   return useMutation({
     mutationFn: send,
     onSuccess: (_, choice) => showDone(describeOutcome(choice)),
-    onSettled: () => refresh(api.listCases, api.listVerifications, api.listSuspensions),
+    onSettled: () => refresh(api.getCases, api.getVerifications, api.getSuspensions),
   });
 }

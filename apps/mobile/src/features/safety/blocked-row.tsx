@@ -27,7 +27,7 @@ export function BlockedRow({ member, blockedAt }: Props): ReactNode {
     mutationFn: () => call(api.unblockMember, { params: { userId: member.id } }),
     async onSuccess() {
       showDone(`${member.displayName} is unblocked`);
-      await refresh(api.listBlocked);
+      await refresh(api.getBlocked);
     },
   });
 

@@ -33,7 +33,7 @@ function latestReports(): RawBuilder<ReportCase['reports']> {
 export async function listCases(
   ctx: Context,
   moderatorId: string,
-): Promise<ReplyOf<typeof api.listCases>> {
+): Promise<ReplyOf<typeof api.getCases>> {
   const head = ctx.db
     .selectFrom('cases')
     .innerJoin('users as author', 'author.id', 'cases.authorId')

@@ -9,15 +9,15 @@ import { liftSuspension } from './suspensions';
 
 export const moderation: Feature = {
   routes: [
-    route(api.listCases, (ctx, { viewer }) => listCases(ctx, viewer.id)),
+    route(api.getCases, (ctx, { viewer }) => listCases(ctx, viewer.id)),
     route(api.resolveCase, (ctx, { viewer, params, body }) =>
       resolveCase(ctx, viewer.id, params.id, body),
     ),
-    route(api.listVerifications, (ctx, { viewer }) => listVerifications(ctx, viewer.id)),
+    route(api.getVerifications, (ctx, { viewer }) => listVerifications(ctx, viewer.id)),
     route(api.reviewVerification, (ctx, { viewer, params, body }) =>
       reviewVerification(ctx, viewer.id, params.id, body.verdict),
     ),
-    route(api.listSuspensions, (ctx, { query }) => listSuspensions(ctx, query.q)),
+    route(api.getSuspensions, (ctx, { query }) => listSuspensions(ctx, query.q)),
     route(api.liftSuspension, (ctx, { viewer, params }) =>
       liftSuspension(ctx, viewer.id, params.userId),
     ),

@@ -26,7 +26,7 @@ const VERDICT_NOTICES: Record<Verdict, Notice> = {
 export async function listVerifications(
   ctx: Context,
   moderatorId: string,
-): Promise<ReplyOf<typeof api.listVerifications>> {
+): Promise<ReplyOf<typeof api.getVerifications>> {
   const rows = await ctx.db
     .selectFrom('verificationRequests as request')
     .innerJoin('users', 'users.id', 'request.userId')

@@ -14,7 +14,7 @@ function folded(text: Expression<string>): RawBuilder<string> {
 export async function listSuspensions(
   ctx: Context,
   nameHolds: string,
-): Promise<ReplyOf<typeof api.listSuspensions>> {
+): Promise<ReplyOf<typeof api.getSuspensions>> {
   const rows = await ctx.db
     .selectFrom('users')
     .innerJoinLateral(

@@ -43,7 +43,7 @@ export async function listBlocked(
   ctx: Context,
   blockerId: string,
   offset: number,
-): Promise<ReplyOf<typeof api.listBlocked>> {
+): Promise<ReplyOf<typeof api.getBlocked>> {
   const blocked = ctx.db
     .selectFrom('blocks')
     .innerJoin('users', 'users.id', 'blocks.blockedId')
