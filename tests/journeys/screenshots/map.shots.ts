@@ -55,7 +55,7 @@ test('the map and its sheets', async ({ world, openApp }) => {
   await expect(page.getByText('3 events here')).toBeVisible();
   await shoot(page, 'map-fan');
 
-  await tap(page, 'This week');
+  await tap(page, 'Any time');
   await shoot(page, 'map-when');
 
   await tap(page, /^Any time/, 'radio');
@@ -66,7 +66,6 @@ test('the map and its sheets', async ({ world, openApp }) => {
 
 test('an empty map without location, then offline', async ({ world, openApp }) => {
   const page = await openApp(await world.member(), { location: { access: 'denied' } });
-  await tap(page, 'Clear filters');
   await expect(page.getByText('Create one')).toBeVisible();
   await shoot(page, 'map-empty');
 

@@ -117,16 +117,16 @@ test('an event made while another tab was open is there on return', async () => 
   expect(await findPin('Chess')).toBeOnTheScreen();
 });
 
-test('the time chip reaches beyond this week', async () => {
+test('next month’s event shows until the time chip narrows to this week', async () => {
   const [host, viewer] = await world.members(2);
   await host.createEvent({ title: 'Next month', startAt: world.timeIn(30 * DAY) });
   await phone.launchAs(viewer);
-  await screen.findByText('No events here');
+  await findPin('Next month');
 
-  await tap('This week');
-  await tap(/Any time/, 'radio');
+  await tap('Any time');
+  await tap(/This week/, 'radio');
 
-  expect(await findPin('Next month')).toBeOnTheScreen();
+  expect(await screen.findByText('No events here')).toBeOnTheScreen();
 });
 
 test('the list shows the events in view, soonest first', async () => {
@@ -144,6 +144,7 @@ test('the list shows the events in view, soonest first', async () => {
 
 test('an empty area offers to clear the filters, and then to create an event', async () => {
   await phone.launchAs(await world.member());
+  await tap('Nightlife', 'checkbox');
 
   await tap('Clear filters');
   await tap('Create one');

@@ -9,7 +9,7 @@ const { world, phone } = setUpPhone();
 describe('a sheet', () => {
   beforeEach(async () => {
     await phone.launchAs(await world.member());
-    await tap('This week');
+    await tap('Any time');
     await screen.findByText('When?');
   });
 

@@ -9,7 +9,7 @@ import { cameraOn } from '../core/place-camera';
 import { usePosition } from '../core/position';
 import { EventPreview } from '../features/joining/event-preview';
 import { EventsHere } from '../features/map/events-here';
-import { isFiltering, NO_FILTERS, STARTING_FILTERS } from '../features/map/filters';
+import { isFiltering, NO_FILTERS } from '../features/map/filters';
 import { whatIsHere } from '../features/map/here';
 import { useHereSheetReach } from '../features/map/here-sheet';
 import { MapButtons } from '../features/map/map-buttons';
@@ -26,7 +26,7 @@ export function MapScreen(): ReactNode {
   const { maps } = outside();
   const { mapRef, initialCamera, viewport, area, onSettle, moveTo, fit, lift, findMe } =
     useCamera();
-  const [filters, setFilters] = useState(STARTING_FILTERS);
+  const [filters, setFilters] = useState(NO_FILTERS);
   const { content, query } = useMapContent(area, filters);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [isSearching, setIsSearching] = useState(false);

@@ -6,7 +6,6 @@ export interface Filters {
   when: When;
 }
 
-export const STARTING_FILTERS: Filters = { categories: [], when: 'week' };
 export const NO_FILTERS: Filters = { categories: [], when: 'any' };
 
 export function isFiltering({ categories, when }: Filters): boolean {
