@@ -1,5 +1,5 @@
 import { PHOTO_LIMITS } from '@hereabouts/contract';
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import { Refusal } from '../../core/refusal';
 import type { PhotoFiles } from './photo-files';
 
@@ -11,18 +11,22 @@ interface EncodedPhoto {
   height: number;
 }
 
+// No picture is encoded twice, so sharp's cache would only hold members' photos in memory.
+sharp.cache(false);
+
+function fitWithin(picture: Buffer, side: number): Sharp {
+  return sharp(picture, { autoOrient: true })
+    .resize(side, side, { fit: 'inside', withoutEnlargement: true })
+    .jpeg();
+}
+
 async function encode(upload: Buffer): Promise<EncodedPhoto> {
-  const picture = sharp(upload, { autoOrient: true });
-  const { format, width, height } = await picture.metadata();
+  const { format, width, height } = await sharp(upload).metadata();
   if (format !== 'jpeg') throw new Refusal('photo_unreadable', 'Photos must be JPEG.');
   if (width * height > PHOTO_LIMITS.pixels) throw new Refusal('photo_too_large');
 
-  const within = (side: number): typeof picture =>
-    picture.clone().resize(side, side, { fit: 'inside', withoutEnlargement: true }).jpeg();
-  const [full, thumbnail] = await Promise.all([
-    within(PHOTO_LIMITS.longestSide).toBuffer({ resolveWithObject: true }),
-    within(THUMBNAIL_SIDE).toBuffer(),
-  ]);
+  const full = await fitWithin(upload, PHOTO_LIMITS.longestSide).toBuffer({ resolveWithObject: true });
+  const thumbnail = await fitWithin(full.data, THUMBNAIL_SIDE).toBuffer();
   return {
     files: { full: full.data, thumbnail },
     width: full.info.width,
