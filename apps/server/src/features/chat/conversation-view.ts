@@ -46,7 +46,7 @@ async function findConversations(
           .whereRef('messages.conversationId', '=', 'conversations.id')
           .where(canSeeMember(viewerId, 'messages.senderId'))
           .orderBy('messages.seq', 'desc')
-          .limit(1)
+          .limit(sql.lit(1))
           .as('messages'),
       (join) => join.onTrue(),
     )
