@@ -1,6 +1,6 @@
-import expo from 'eslint-config-expo/flat.js';
-import { defineConfig, globalIgnores } from 'eslint/config';
 import { readdirSync } from 'node:fs';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import expo from 'eslint-config-expo/flat.js';
 import { configs as typescript } from 'typescript-eslint';
 
 const APP = 'apps/mobile/src';
@@ -65,6 +65,13 @@ export default defineConfig(
       'import/no-restricted-paths': [
         'error',
         { basePath: import.meta.dirname, zones: importZones },
+      ],
+      'import/order': [
+        'error',
+        {
+          alphabetize: { order: 'asc' },
+          groups: ['builtin', ['external', 'internal'], 'parent', ['sibling', 'index']],
+        },
       ],
       'max-lines': ['error', 250],
       'no-nested-ternary': 'error',

@@ -1,4 +1,4 @@
-import { locate } from '@hereabouts/mobile/src/core/position';
+import { locate } from '@hereabouts/mobile/src/core/place/position';
 import type { ReactNode } from 'react';
 import { CHICAGO } from '../protocol';
 import { usePretendLocation } from '../stand-ins/location';

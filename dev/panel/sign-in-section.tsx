@@ -1,7 +1,7 @@
 import type { SignedIn } from '@hereabouts/contract';
 import { outside } from '@hereabouts/mobile/src/core/outside';
-import { signOut, startSession } from '@hereabouts/mobile/src/core/session';
-import { useSession } from '@hereabouts/mobile/src/core/session-state';
+import { signOut, startSession } from '@hereabouts/mobile/src/core/session/session';
+import { useSession } from '@hereabouts/mobile/src/core/session/session-state';
 import axios from 'axios';
 import type { ReactNode } from 'react';
 import { TEST_LOGINS } from '../protocol';

@@ -1,5 +1,5 @@
 import { outside } from '@hereabouts/mobile/src/core/outside';
-import { useSession } from '@hereabouts/mobile/src/core/session-state';
+import { useSession } from '@hereabouts/mobile/src/core/session/session-state';
 import { syncEntitlement } from '@hereabouts/mobile/src/features/premium/entitlement';
 import type { ReactNode } from 'react';
 import { expireSubscription, subscribeOnAnotherPhone, usePretendStore } from '../stand-ins/billing';

@@ -1,4 +1,4 @@
-import { locate } from '@hereabouts/mobile/src/core/position';
+import { locate } from '@hereabouts/mobile/src/core/place/position';
 import type { Location } from '@hereabouts/mobile/src/device/location';
 import { location as realLocation } from '@hereabouts/mobile/src/device/native/location';
 import type { ReactNode } from 'react';

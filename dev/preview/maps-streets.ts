@@ -1,4 +1,4 @@
-import type { MapColors } from '@hereabouts/mobile/src/core/map-colors';
+import type { MapColors } from '@hereabouts/mobile/src/core/place/map-colors';
 import { type Coords, GridLayer } from 'leaflet';
 import chicago from './data/chicago.json';
 import { LAYERS, SOURCE_ZOOM, type StreetTile, TILE_UNITS } from './maps-layers';

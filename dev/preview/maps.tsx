@@ -1,6 +1,6 @@
 import './maps-leaflet.css';
-import { wrapLongitude } from '@hereabouts/mobile/src/core/longitude';
-import { mapColors } from '@hereabouts/mobile/src/core/map-colors';
+import { wrapLongitude } from '@hereabouts/mobile/src/core/place/longitude';
+import { mapColors } from '@hereabouts/mobile/src/core/place/map-colors';
 import { motionMs, size, useTheme } from '@hereabouts/mobile/src/core/theme';
 import {
   type Camera,

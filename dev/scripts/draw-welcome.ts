@@ -3,7 +3,7 @@
 //   npx tsx dev/scripts/draw-welcome.ts
 
 import { fileURLToPath } from 'node:url';
-import { type MapColors, mapColors } from '@hereabouts/mobile/src/core/map-colors';
+import { type MapColors, mapColors } from '@hereabouts/mobile/src/core/place/map-colors';
 import sharp from 'sharp';
 import chicago from '../preview/data/chicago.json';
 import { LAYERS, type StreetTile, TILE_UNITS } from '../preview/maps-layers';

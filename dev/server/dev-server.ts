@@ -1,10 +1,10 @@
 import cors from '@fastify/cors';
 import { emailSchema } from '@hereabouts/contract';
+import type { Outside } from '@hereabouts/server/src/core/context';
+import { createSmtpMailer } from '@hereabouts/server/src/core/outside/mailer';
 import { readSettings } from '@hereabouts/server/src/core/settings';
 import { signIn } from '@hereabouts/server/src/features/auth/sign-in';
 import { createServer, type Server } from '@hereabouts/server/src/server';
-import { createSmtpMailer } from '@hereabouts/server/src/core/outside/mailer';
-import type { Outside } from '@hereabouts/server/src/core/context';
 import { createFakeIdentityProviders } from './fake-identities';
 import { createFakePush, type FakePush } from './fake-push';
 import { createFakeStore } from './fake-store';

@@ -1,4 +1,4 @@
-import { storage } from '@hereabouts/mobile/src/core/storage';
+import { storage } from '@hereabouts/mobile/src/core/session/storage';
 import type { TokenStore } from '@hereabouts/mobile/src/device/token-store';
 
 export function createStandInTokenStore(key: string): TokenStore {

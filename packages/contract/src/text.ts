@@ -23,7 +23,9 @@ export function isBlank(text: string): boolean {
 /** Number pads in some languages type Arabic, Persian or full-width digits. */
 export function withPlainDigits(text: string): string {
   // Each of these sets starts at a multiple of 16.
-  return text.replace(/[\u0660-\u0669\u06F0-\u06F9\uFF10-\uFF19]/g, (digit) => String(digit.charCodeAt(0) % 16));
+  return text.replace(/[\u0660-\u0669\u06F0-\u06F9\uFF10-\uFF19]/g, (digit) =>
+    String(digit.charCodeAt(0) % 16),
+  );
 }
 
 export function digitsOf(text: string): string {

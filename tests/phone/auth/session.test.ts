@@ -1,5 +1,5 @@
 import { api, appPaths } from '@hereabouts/contract';
-import { queryClient } from '@hereabouts/mobile/src/core/queries';
+import { queryClient } from '@hereabouts/mobile/src/core/cache/queries';
 import { screen, waitFor } from '@testing-library/react-native';
 import { holdBackAnswerTo, setUpPhone, signOut, tap } from '../support';
 

@@ -1,4 +1,4 @@
-import { signOut } from '@hereabouts/mobile/src/core/session';
+import { signOut } from '@hereabouts/mobile/src/core/session/session';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanupAsync, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';

@@ -1,5 +1,5 @@
 import { api } from '@hereabouts/contract';
-import { useConnection } from '@hereabouts/mobile/src/core/online';
+import { useConnection } from '@hereabouts/mobile/src/core/server/online';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';

@@ -1,5 +1,5 @@
 import { appPaths } from '@hereabouts/contract';
-import { cachedEvents } from '@hereabouts/mobile/src/core/events';
+import { cachedEvents } from '@hereabouts/mobile/src/core/cache/events';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { DAY } from '../../support/time';

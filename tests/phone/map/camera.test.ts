@@ -1,6 +1,6 @@
 import { api, haversineKm } from '@hereabouts/contract';
 import { usePretendLocation } from '@hereabouts/dev/stand-ins/location';
-import { usePosition } from '@hereabouts/mobile/src/core/position';
+import { usePosition } from '@hereabouts/mobile/src/core/place/position';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fill, setUpPhone, tap, waitUntilGone } from '../support';
 

@@ -1,8 +1,8 @@
+import { setTimeout } from 'node:timers/promises';
 import { CHICAGO } from '@hereabouts/dev/protocol';
-import { queryClient } from '@hereabouts/mobile/src/core/queries';
+import { queryClient } from '@hereabouts/mobile/src/core/cache/queries';
 import { screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
-import { setTimeout } from 'node:timers/promises';
 import { openTab, setUpPhone, tap } from '../support';
 
 const { world, phone } = setUpPhone();

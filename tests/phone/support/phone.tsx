@@ -1,8 +1,8 @@
 import { createStandIns } from '@hereabouts/dev/stand-ins';
 import { usePretendLocation } from '@hereabouts/dev/stand-ins/location';
 import { createApp } from '@hereabouts/mobile/src/app';
-import { useConnection } from '@hereabouts/mobile/src/core/online';
-import { useSession } from '@hereabouts/mobile/src/core/session-state';
+import { useConnection } from '@hereabouts/mobile/src/core/server/online';
+import { useSession } from '@hereabouts/mobile/src/core/session/session-state';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { act, cleanupAsync, render, waitFor } from '@testing-library/react-native';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { radius, size, space, themedStyles, type Tone, useTheme } from '../core/theme';
 import { Icon, type IconName } from './icon';
-import { shieldFromSecondTap } from './tap-shield';
+import { shieldFromSecondTap } from './overlays/tap-shield';
 import { Tappable, type TappableProps } from './tappable';
 import { Text } from './text';
 

@@ -1,9 +1,9 @@
 import type { PhotoSize } from '@hereabouts/contract';
 import { Image, type ImageProps } from 'expo-image';
 import { type ReactNode, useMemo } from 'react';
-import { bearerHeaders } from '../core/http';
 import { outside } from '../core/outside';
-import { useSession } from '../core/session-state';
+import { bearerHeaders } from '../core/server/http';
+import { useSession } from '../core/session/session-state';
 
 interface Props extends Omit<ImageProps, 'source'> {
   /** A path on our server, as replies carry it. */

@@ -1,5 +1,5 @@
 import type { ReportReason } from '@hereabouts/contract';
-import type { MenuItem } from './prompts';
+import type { MenuItem } from './overlays/prompts';
 
 export const REPORT_REASONS: Record<ReportReason, MenuItem> = {
   spam: { icon: 'megaphone', title: 'Spam', caption: 'Ads, scams or repeated posts' },

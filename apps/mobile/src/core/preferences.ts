@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import type { AppearanceChoice } from '../device/system';
-import { storage } from './storage';
+import { storage } from './session/storage';
 
 interface Preferences {
   appearance: AppearanceChoice;

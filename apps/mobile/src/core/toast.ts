@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { describeError } from './failure';
+import { describeError } from './server/failure';
 
 export interface Toast {
   kind: 'done' | 'problem' | 'notice';

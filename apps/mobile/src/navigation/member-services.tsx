@@ -1,5 +1,5 @@
-import { usePositionUpdates } from '../core/position';
-import { useServerLink } from '../core/use-server-link';
+import { usePositionUpdates } from '../core/place/position';
+import { useServerLink } from '../core/server/use-server-link';
 import { useChatSync } from '../features/chat/use-chat-sync';
 import { useFriendSync } from '../features/friends/use-friend-sync';
 import { usePlanSync } from '../features/joining/use-plan-sync';

@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 import { CountBadge } from '../components/count-badge';
 import { Glass } from '../components/glass';
 import { Icon } from '../components/icon';
-import { CAPSULE_HEIGHT, useTabBarReach } from '../components/screen';
+import { CAPSULE_HEIGHT, useTabBarReach } from '../components/layout/screen';
 import { Tappable } from '../components/tappable';
 import { Text } from '../components/text';
-import type { TabRoutes } from '../core/routes';
+import type { TabRoutes } from '../core/routing/routes';
 import { radius, space, themedStyles, useTheme } from '../core/theme';
 import { TABS } from './tab-list';
 

@@ -1,12 +1,12 @@
+import type { TabRoutes } from '../core/routing/routes';
+import { useUnreadChatCount } from '../features/chat/use-unread-chat-count';
+import { useFriendRequestCount } from '../features/friends/use-friend-request-count';
+import { useWaitingRequestCount } from '../features/joining/use-waiting-request-count';
 import { ChatsScreen } from '../screens/chats-screen';
 import { MapScreen } from '../screens/map-screen';
 import { PeopleScreen } from '../screens/people-screen';
 import { PlansScreen } from '../screens/plans-screen';
 import { ProfileScreen } from '../screens/profile-screen';
-import type { TabRoutes } from '../core/routes';
-import { useUnreadChatCount } from '../features/chat/use-unread-chat-count';
-import { useFriendRequestCount } from '../features/friends/use-friend-request-count';
-import { useWaitingRequestCount } from '../features/joining/use-waiting-request-count';
 
 /** `icon` is from Ionicons, for the capsule. `symbol` is from SF Symbols, for iOS. */
 export const TABS = [

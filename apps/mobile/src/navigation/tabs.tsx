@@ -3,7 +3,7 @@ import { createNativeBottomTabNavigator } from '@react-navigation/bottom-tabs/un
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { shortCount } from '../components/count-badge';
-import type { TabRoutes } from '../core/routes';
+import type { TabRoutes } from '../core/routing/routes';
 import { fonts } from '../core/theme';
 import { TabCapsule } from './tab-capsule';
 import { TABS, useTabBadges } from './tab-list';

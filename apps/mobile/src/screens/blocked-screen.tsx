@@ -1,11 +1,11 @@
 import { api } from '@hereabouts/contract';
 import type { ReactNode } from 'react';
-import { EmptyState } from '../components/empty-state';
-import { Header } from '../components/header';
-import { PagedList } from '../components/paged-list';
-import { Screen } from '../components/screen';
-import { usePages } from '../core/pages';
-import { queryFor } from '../core/queries';
+import { Header } from '../components/layout/header';
+import { PagedList } from '../components/layout/paged-list';
+import { Screen } from '../components/layout/screen';
+import { EmptyState } from '../components/states/empty-state';
+import { usePages } from '../core/cache/pages';
+import { queryFor } from '../core/cache/queries';
 import { BlockedRow } from '../features/safety/blocked-row';
 
 export function BlockedScreen(): ReactNode {

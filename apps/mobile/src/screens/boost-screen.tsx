@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { Header } from '../components/header';
-import { Screen } from '../components/screen';
-import { Scroll } from '../components/scroll';
-import { useMe } from '../core/session-state';
-import { useNow } from '../core/use-now';
+import { Header } from '../components/layout/header';
+import { Screen } from '../components/layout/screen';
+import { Scroll } from '../components/layout/scroll';
+import { useMe } from '../core/session/session-state';
+import { useNow } from '../core/time/use-now';
 import { BoostButton } from '../features/premium/boost-button';
 import { boostStateAt } from '../features/premium/boost-state';
 import { BoostStatus } from '../features/premium/boost-status';

@@ -1,6 +1,6 @@
 import type { Message } from '@hereabouts/contract';
 import type { ReactNode } from 'react';
-import type { ScreenProps } from '../core/routes';
+import type { ScreenProps } from '../core/routing/routes';
 import { ChatRoom } from '../features/chat/room/chat-room';
 import { openReport } from '../features/safety/report';
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { TabScreen } from '../components/screen';
+import { TabScreen } from '../components/layout/screen';
 import { ConversationList } from '../features/chat/list/conversation-list';
 import { UnsentBanner } from '../features/chat/list/unsent-banner';
 

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { Scroll } from '../components/scroll';
-import { Steps } from '../components/steps';
+import { Steps } from '../components/forms/steps';
+import { UploadProblem } from '../components/forms/upload-problem';
+import { Scroll } from '../components/layout/scroll';
 import { Text } from '../components/text';
-import { UploadProblem } from '../components/upload-problem';
-import { goBack } from '../core/navigate';
-import type { ScreenProps } from '../core/routes';
+import { goBack } from '../core/routing/navigate';
+import type { ScreenProps } from '../core/routing/routes';
 import { useCreateEvent } from '../features/events/use-create-event';
 import { WhatFields } from '../features/events/what-fields';
 import { WhenFields } from '../features/events/when-fields';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { Card } from '../components/card';
-import { Header } from '../components/header';
+import { Header } from '../components/layout/header';
+import { Screen } from '../components/layout/screen';
+import { Scroll } from '../components/layout/scroll';
 import { Row } from '../components/row';
-import { Screen } from '../components/screen';
-import { Scroll } from '../components/scroll';
 import { Text } from '../components/text';
 import { outside } from '../core/outside';
 import { showError } from '../core/toast';

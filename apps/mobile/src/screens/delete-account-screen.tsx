@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Header } from '../components/header';
-import { Screen } from '../components/screen';
-import { Scroll } from '../components/scroll';
+import { Header } from '../components/layout/header';
+import { Screen } from '../components/layout/screen';
+import { Scroll } from '../components/layout/scroll';
 import { Text } from '../components/text';
 import { DeleteButton } from '../features/account/delete-button';
 import { WhatGoes } from '../features/account/what-goes';

@@ -1,12 +1,12 @@
 import type { EventView } from '@hereabouts/contract';
 import type { ReactNode } from 'react';
-import { EmptyState } from '../components/empty-state';
-import { Header } from '../components/header';
-import { Loaded } from '../components/loaded';
-import { Screen } from '../components/screen';
-import { useEvent } from '../core/events';
-import { goBack } from '../core/navigate';
-import type { ScreenProps } from '../core/routes';
+import { Header } from '../components/layout/header';
+import { Screen } from '../components/layout/screen';
+import { EmptyState } from '../components/states/empty-state';
+import { Loaded } from '../components/states/loaded';
+import { useEvent } from '../core/cache/events';
+import { goBack } from '../core/routing/navigate';
+import type { ScreenProps } from '../core/routing/routes';
 import { EditEventForm } from '../features/events/edit-event-form';
 
 function NoLongerEditable({ status }: EventView): ReactNode {

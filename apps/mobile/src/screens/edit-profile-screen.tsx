@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { Button } from '../components/button';
-import { Header } from '../components/header';
-import { Screen } from '../components/screen';
-import { Scroll } from '../components/scroll';
-import { useIsUploadingPhoto } from '../components/use-photo-upload';
-import { useIsOnline } from '../core/online';
+import { useIsUploadingPhoto } from '../components/forms/use-photo-upload';
+import { Header } from '../components/layout/header';
+import { Screen } from '../components/layout/screen';
+import { Scroll } from '../components/layout/scroll';
+import { useIsOnline } from '../core/server/online';
 import { ProfileFields } from '../features/profile/profile-fields';
 import { useProfileForm } from '../features/profile/use-profile-form';
 

@@ -3,14 +3,14 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '../components/button';
-import { Header } from '../components/header';
-import { Screen } from '../components/screen';
-import { Scroll } from '../components/scroll';
+import { FormField } from '../components/forms/text-field';
+import { Header } from '../components/layout/header';
+import { Screen } from '../components/layout/screen';
+import { Scroll } from '../components/layout/scroll';
 import { Text } from '../components/text';
-import { FormField } from '../components/text-field';
-import { describeError } from '../core/failure';
-import { call } from '../core/http';
-import { goTo } from '../core/navigate';
+import { goTo } from '../core/routing/navigate';
+import { describeError } from '../core/server/failure';
+import { call } from '../core/server/http';
 
 export function EmailAddressScreen(): ReactNode {
   const { control, handleSubmit, setError, formState } = useForm({

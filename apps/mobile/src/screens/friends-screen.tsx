@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { ChipTabs } from '../components/chip-tabs';
-import { Header } from '../components/header';
-import { Screen } from '../components/screen';
-import { useMe } from '../core/session-state';
+import { Header } from '../components/layout/header';
+import { Screen } from '../components/layout/screen';
+import { useMe } from '../core/session/session-state';
 import { FriendList } from '../features/friends/friend-list';
 import { RequestList } from '../features/friends/request-list';
 import { RequestsLeft } from '../features/friends/requests-left';

@@ -1,8 +1,8 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { ChipTabs } from '../components/chip-tabs';
-import { Header } from '../components/header';
-import { Screen } from '../components/screen';
-import { forgetShownPhotos } from '../core/photo-cache';
+import { Header } from '../components/layout/header';
+import { Screen } from '../components/layout/screen';
+import { forgetShownPhotos } from '../core/cache/photo-cache';
 import { CaseQueue } from '../features/moderation/case-queue';
 import { useCases, useSelfies } from '../features/moderation/queues';
 import { SelfieQueue } from '../features/moderation/selfie-queue';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { showMenu } from '../components/prompts';
-import { Scroll } from '../components/scroll';
-import { Steps } from '../components/steps';
-import { UploadProblem } from '../components/upload-problem';
-import { goTo } from '../core/navigate';
-import { signOut } from '../core/session';
+import { Steps } from '../components/forms/steps';
+import { UploadProblem } from '../components/forms/upload-problem';
+import { Scroll } from '../components/layout/scroll';
+import { showMenu } from '../components/overlays/prompts';
+import { goTo } from '../core/routing/navigate';
+import { signOut } from '../core/session/session';
 import { useAwaitAdmission } from '../features/account/use-await-admission';
 import { AboutStep } from '../features/onboarding/about-step';
 import { InterestsStep } from '../features/onboarding/interests-step';

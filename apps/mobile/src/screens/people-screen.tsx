@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { TabScreen } from '../components/screen';
-import { Scroll } from '../components/scroll';
-import { usePosition } from '../core/position';
+import { TabScreen } from '../components/layout/screen';
+import { Scroll } from '../components/layout/scroll';
+import { usePosition } from '../core/place/position';
 import { space } from '../core/theme';
 import { FilterBar } from '../features/people/filter-bar';
 import { LocationOff } from '../features/people/no-people';

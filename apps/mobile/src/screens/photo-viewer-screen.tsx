@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { ScreenProps } from '../core/routes';
+import type { ScreenProps } from '../core/routing/routes';
 import { PhotoViewer } from '../features/chat/viewer/photo-viewer';
 
 export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>): ReactNode {

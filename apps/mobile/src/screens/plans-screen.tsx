@@ -2,9 +2,9 @@ import type { PlanPeriod } from '@hereabouts/contract';
 import { type ReactNode, useState } from 'react';
 import { ChipTabs } from '../components/chip-tabs';
 import { IconButton } from '../components/icon-button';
-import { TabScreen } from '../components/screen';
-import { goTo } from '../core/navigate';
-import { useIsOnline } from '../core/online';
+import { TabScreen } from '../components/layout/screen';
+import { goTo } from '../core/routing/navigate';
+import { useIsOnline } from '../core/server/online';
 import { PlanList } from '../features/joining/plan-list';
 
 const PERIODS = [

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { Card } from '../components/card';
-import { Header } from '../components/header';
+import { Header } from '../components/layout/header';
+import { Screen } from '../components/layout/screen';
+import { Scroll } from '../components/layout/scroll';
 import { Row, SwitchRow } from '../components/row';
-import { Screen } from '../components/screen';
-import { Scroll } from '../components/scroll';
 import { SettingEffects } from '../features/profile/setting-effects';
 import { useSetting } from '../features/profile/use-setting';
 

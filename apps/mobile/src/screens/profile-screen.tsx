@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Card } from '../components/card';
-import { TabScreen } from '../components/screen';
-import { Scroll } from '../components/scroll';
+import { TabScreen } from '../components/layout/screen';
+import { Scroll } from '../components/layout/scroll';
 import { FriendsRow } from '../features/friends/friends-row';
 import { BoostRow, PremiumRow, VisitorsRow } from '../features/premium/premium-rows';
 import { AccountRows } from '../features/profile/account-rows';

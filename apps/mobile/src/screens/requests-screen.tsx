@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { Header } from '../components/header';
-import { Loaded } from '../components/loaded';
-import { Screen } from '../components/screen';
-import { useEvent } from '../core/events';
-import type { ScreenProps } from '../core/routes';
+import { Header } from '../components/layout/header';
+import { Screen } from '../components/layout/screen';
+import { Loaded } from '../components/states/loaded';
+import { useEvent } from '../core/cache/events';
+import type { ScreenProps } from '../core/routing/routes';
 import { shareEvent } from '../features/event-detail/share';
 import { RequestList } from '../features/joining/request-list';
 

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card, SectionTitle } from '../components/card';
-import { Header } from '../components/header';
+import { Header } from '../components/layout/header';
+import { Screen } from '../components/layout/screen';
+import { Scroll } from '../components/layout/scroll';
+import { confirm } from '../components/overlays/prompts';
 import { openPage } from '../components/page-link';
-import { confirm } from '../components/prompts';
 import { Row, SwitchRow } from '../components/row';
-import { Screen } from '../components/screen';
-import { Scroll } from '../components/scroll';
-import { goTo } from '../core/navigate';
-import { signOut } from '../core/session';
-import { useMe } from '../core/session-state';
+import { goTo } from '../core/routing/navigate';
+import { signOut } from '../core/session/session';
+import { useMe } from '../core/session/session-state';
 import { ThemePicker } from '../features/profile/theme-picker';
 import { useSetting } from '../features/profile/use-setting';
 

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { Button, TextButton } from '../components/button';
 import { Card } from '../components/card';
-import { EmptyState } from '../components/empty-state';
+import { Screen } from '../components/layout/screen';
+import { Scroll } from '../components/layout/scroll';
 import { openPage } from '../components/page-link';
 import { Row } from '../components/row';
-import { Screen } from '../components/screen';
-import { Scroll } from '../components/scroll';
-import { goTo } from '../core/navigate';
-import { refreshMe, signOut } from '../core/session';
+import { EmptyState } from '../components/states/empty-state';
+import { goTo } from '../core/routing/navigate';
+import { refreshMe, signOut } from '../core/session/session';
 import { ContactRow } from '../features/account/contact-row';
 import { useAwaitAdmission } from '../features/account/use-await-admission';
 

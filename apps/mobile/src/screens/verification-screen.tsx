@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { EmptyState } from '../components/empty-state';
-import { goTo } from '../core/navigate';
-import { useMe } from '../core/session-state';
+import { EmptyState } from '../components/states/empty-state';
+import { goTo } from '../core/routing/navigate';
+import { useMe } from '../core/session/session-state';
 import { SelfieSteps } from '../features/verification/selfie-steps';
 import { VerificationPage } from '../features/verification/verification-page';
 import { VerificationStatus } from '../features/verification/verification-status';

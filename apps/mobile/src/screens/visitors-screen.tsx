@@ -1,8 +1,8 @@
 import { PEOPLE_LIMITS } from '@hereabouts/contract';
 import type { ReactNode } from 'react';
-import { Header } from '../components/header';
-import { Screen } from '../components/screen';
-import { useMe } from '../core/session-state';
+import { Header } from '../components/layout/header';
+import { Screen } from '../components/layout/screen';
+import { useMe } from '../core/session/session-state';
 import { VisitorList } from '../features/premium/visitor-list';
 
 export function VisitorsScreen(): ReactNode {

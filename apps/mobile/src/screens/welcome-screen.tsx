@@ -3,12 +3,12 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../components/button';
-import { MapArt } from '../components/map-art';
+import { MapArt } from '../components/events/map-art';
+import { Screen } from '../components/layout/screen';
+import { Scroll } from '../components/layout/scroll';
 import { PageLink } from '../components/page-link';
-import { Screen } from '../components/screen';
-import { Scroll } from '../components/scroll';
 import { Text } from '../components/text';
-import { goTo } from '../core/navigate';
+import { goTo } from '../core/routing/navigate';
 import { space, useTheme } from '../core/theme';
 import { SocialButtons } from '../features/auth/social-buttons';
 

@@ -5,7 +5,7 @@ import DateTimePicker, {
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useTheme } from '../../core/theme';
-import { asUtc, fromUtc } from '../../core/wall-clock';
+import { asUtc, fromUtc } from '../../core/time/wall-clock';
 import type { DatePicker, DateRequest, InlinePickerProps, WallClock } from '../date-picker';
 
 function toDates({ value, range }: DateRequest): BaseProps {

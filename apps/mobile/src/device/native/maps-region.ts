@@ -1,5 +1,5 @@
 import type { Region } from 'react-native-maps';
-import { wrapLongitude } from '../../core/longitude';
+import { wrapLongitude } from '../../core/place/longitude';
 import { type Camera, degreesPerPoint, type Viewport } from '../maps';
 
 // Regions, unlike the library's cameras, mean the same to Google's map and to Apple's.

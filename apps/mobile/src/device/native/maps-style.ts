@@ -1,5 +1,5 @@
 import type { MapStyleElement } from 'react-native-maps';
-import { type MapColors, mapColors } from '../../core/map-colors';
+import { type MapColors, mapColors } from '../../core/place/map-colors';
 
 function paint(featureType: string, elementType: string, color: string): MapStyleElement {
   return { featureType, elementType, stylers: [{ color }] };

@@ -1,5 +1,5 @@
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
-import { storage } from '../../core/storage';
+import { storage } from '../../core/session/storage';
 import type { TokenStore } from '../token-store';
 
 function createTokenStore(key: string): TokenStore {

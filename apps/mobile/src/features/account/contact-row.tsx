@@ -4,8 +4,8 @@ import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { openPage } from '../../components/page-link';
 import { Row } from '../../components/row';
+import { queryFor } from '../../core/cache/queries';
 import { outside } from '../../core/outside';
-import { queryFor } from '../../core/queries';
 import { showDone } from '../../core/toast';
 
 async function writeTo(email: string): Promise<void> {

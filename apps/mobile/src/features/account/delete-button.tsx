@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/button';
-import { confirm } from '../../components/prompts';
-import { useIsOnline } from '../../core/online';
-import { deleteAccount } from '../../core/session';
+import { confirm } from '../../components/overlays/prompts';
+import { useIsOnline } from '../../core/server/online';
+import { deleteAccount } from '../../core/session/session';
 import { showDone } from '../../core/toast';
 
 export function DeleteButton(): ReactNode {

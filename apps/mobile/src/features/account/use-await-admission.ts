@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { useIsForeground, useIsOnline } from '../../core/online';
-import { refreshMe } from '../../core/session';
+import { useIsForeground, useIsOnline } from '../../core/server/online';
+import { refreshMe } from '../../core/session/session';
 
 const ASK_EVERY_MS = 60_000;
 

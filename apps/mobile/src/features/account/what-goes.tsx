@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { Banner } from '../../components/banner';
 import { Card, SectionTitle } from '../../components/card';
 import { Row } from '../../components/row';
-import { useSession } from '../../core/session-state';
+import { Banner } from '../../components/states/banner';
+import { useSession } from '../../core/session/session-state';
 
 export function WhatGoes(): ReactNode {
   const { stage, me } = useSession();

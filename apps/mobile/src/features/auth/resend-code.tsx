@@ -3,9 +3,9 @@ import { useMutation } from '@tanstack/react-query';
 import { differenceInSeconds } from 'date-fns';
 import { type ReactNode, useState } from 'react';
 import { TextButton } from '../../components/button';
-import { call } from '../../core/http';
+import { call } from '../../core/server/http';
+import { useNow } from '../../core/time/use-now';
 import { showDone } from '../../core/toast';
-import { useNow } from '../../core/use-now';
 
 // A new code replaces the last, which may still be on its way.
 const WAIT_SECONDS = 30;

@@ -2,10 +2,10 @@ import { api } from '@hereabouts/contract';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/button';
-import { call } from '../../core/http';
+import { queryFor } from '../../core/cache/queries';
 import { outside } from '../../core/outside';
-import { queryFor } from '../../core/queries';
-import { startSession } from '../../core/session';
+import { call } from '../../core/server/http';
+import { startSession } from '../../core/session/session';
 import type { AppleSignIn, GoogleSignIn } from '../../device/social-sign-in';
 
 async function signInWithApple(apple: AppleSignIn): Promise<void> {

@@ -1,9 +1,9 @@
 import { api, signInCodeSchema } from '@hereabouts/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { describeError } from '../../core/failure';
-import { call } from '../../core/http';
-import { startSession } from '../../core/session';
+import { describeError } from '../../core/server/failure';
+import { call } from '../../core/server/http';
+import { startSession } from '../../core/session/session';
 
 interface CodeEntry {
   text: string;

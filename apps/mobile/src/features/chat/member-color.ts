@@ -1,4 +1,4 @@
-import { useMe } from '../../core/session-state';
+import { useMe } from '../../core/session/session-state';
 import { useTheme } from '../../core/theme';
 
 /** The colour of a member's name, the same in every chat and on every phone. One's own is violet. */

@@ -1,6 +1,6 @@
 import { api, type Message, type ServerPayload } from '@hereabouts/contract';
-import { refresh } from '../../core/queries';
-import { useSession } from '../../core/session-state';
+import { refresh } from '../../core/cache/queries';
+import { useSession } from '../../core/session/session-state';
 import { dropOriginalFromDraft } from './composer/drafts';
 import { catchUpOn } from './history/loading';
 import { lastSeqOf, withDeletion, withMessage } from './history/pages';

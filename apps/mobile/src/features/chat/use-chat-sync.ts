@@ -1,10 +1,10 @@
 import { api } from '@hereabouts/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
-import { usePlanUpdates } from '../../core/events';
-import { useCatchUp, useServerEvent } from '../../core/live';
-import { refresh } from '../../core/queries';
-import { useMe } from '../../core/session-state';
+import { usePlanUpdates } from '../../core/cache/events';
+import { refresh } from '../../core/cache/queries';
+import { useCatchUp, useServerEvent } from '../../core/server/live';
+import { useMe } from '../../core/session/session-state';
 import { recoverPickedPhoto } from './composer/attach-photo';
 import { catchUpOn, catchUpOnAllChats, forgetChat } from './history/loading';
 import { roomOf } from './history/rooms';

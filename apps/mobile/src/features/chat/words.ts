@@ -1,6 +1,6 @@
 import type { Member } from '@hereabouts/contract';
 import { differenceInCalendarDays, format, formatISO, isSameYear } from 'date-fns';
-import { describeClock } from '../../core/event-times';
+import { describeClock } from '../../core/time/event-times';
 
 export const UNAVAILABLE = 'Message unavailable';
 export const DELETED = 'Message deleted';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { rowStyles } from '../../components/row';
-import { Bone, Skeleton } from '../../components/skeleton';
+import { Bone, Skeleton } from '../../components/states/skeleton';
 import { size, space } from '../../core/theme';
 
 const FACT_WIDTHS = ['55%', '70%', '35%'] as const;

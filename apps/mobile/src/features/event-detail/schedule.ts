@@ -1,7 +1,12 @@
 import type { EventView } from '@hereabouts/contract';
 import { differenceInMinutes, formatDistanceStrict } from 'date-fns';
-import { describeClock, describeDay, describeStart, describeZone } from '../../core/event-times';
-import { HAPPENING_NOW, hasEnded, isHappening, type Timed } from '../../core/happening';
+import {
+  describeClock,
+  describeDay,
+  describeStart,
+  describeZone,
+} from '../../core/time/event-times';
+import { HAPPENING_NOW, hasEnded, isHappening, type Timed } from '../../core/time/happening';
 
 const DAY_PERIOD = /\s\D+$/;
 

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/icon-button';
 import { rowStyles } from '../../components/row';
 import { Text } from '../../components/text';
-import { goBack } from '../../core/navigate';
+import { goBack } from '../../core/routing/navigate';
 import { motionMs, size, space, themedStyles } from '../../core/theme';
 
 export const TOP_BAR_HEIGHT = size.touch + 2 * space.sm;

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
 import { SectionTitle } from '../../components/card';
-import { CategoryGrid } from '../../components/category-grid';
-import { FieldProblem } from '../../components/text-field';
+import { CategoryGrid } from '../../components/forms/category-grid';
+import { FieldProblem } from '../../components/forms/text-field';
 import type { EventValues } from './event-values';
 
 export function CategoryField(): ReactNode {

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button } from '../../components/button';
+import { FieldProblem } from '../../components/forms/text-field';
+import type { PhotoUpload } from '../../components/forms/use-photo-upload';
 import { IconButton } from '../../components/icon-button';
 import { Photo } from '../../components/photo';
-import { FieldProblem } from '../../components/text-field';
-import type { PhotoUpload } from '../../components/use-photo-upload';
 import { radius, space, themedStyles } from '../../core/theme';
 import type { EventValues } from './event-values';
 

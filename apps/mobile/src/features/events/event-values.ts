@@ -1,6 +1,6 @@
 import { type EventChanges, eventFieldsSchema, type EventView } from '@hereabouts/contract';
 import type { z } from 'zod';
-import { wallClockOf } from '../../core/wall-clock';
+import { wallClockOf } from '../../core/time/wall-clock';
 
 /** The form's fields. Both times are wall-clock times at the event's place. */
 export const eventValuesSchema = eventFieldsSchema.required();

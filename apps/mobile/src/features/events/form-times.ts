@@ -1,5 +1,5 @@
 import { addHours, addMilliseconds, differenceInMilliseconds } from 'date-fns';
-import { asUtc, fromUtc } from '../../core/wall-clock';
+import { asUtc, fromUtc } from '../../core/time/wall-clock';
 import type { WallClock } from '../../device/date-picker';
 
 export interface Times {

@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { TextInput, View } from 'react-native';
 import { Card } from '../../components/card';
+import { FieldProblem } from '../../components/forms/text-field';
 import { IconButton } from '../../components/icon-button';
 import { SwitchRow } from '../../components/row';
-import { FieldProblem } from '../../components/text-field';
 import { fonts, size, themedStyles, typeScale, useTheme } from '../../core/theme';
 import type { EventValues } from './event-values';
 

@@ -1,9 +1,9 @@
 import { api, type Point, type Spot } from '@hereabouts/contract';
 import { useQuery } from '@tanstack/react-query';
 import { addMinutes } from 'date-fns';
-import { offsetMinutesOf } from '../../core/event-times';
-import { queryClient, queryFor } from '../../core/queries';
-import { fromUtc } from '../../core/wall-clock';
+import { queryClient, queryFor } from '../../core/cache/queries';
+import { offsetMinutesOf } from '../../core/time/event-times';
+import { fromUtc } from '../../core/time/wall-clock';
 import type { WallClock } from '../../device/date-picker';
 
 /** The name and time zone under the pin, once the server has said. */

@@ -1,7 +1,7 @@
 import type { Category } from '@hereabouts/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { EventPin } from '../../components/event-pin';
+import { EventPin } from '../../components/events/event-pin';
 import { radius, themedStyles } from '../../core/theme';
 
 const STEM_HEIGHT = 22;

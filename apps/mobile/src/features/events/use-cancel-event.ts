@@ -1,8 +1,8 @@
 import { api, type EventView } from '@hereabouts/contract';
 import { useMutation } from '@tanstack/react-query';
-import { confirm } from '../../components/prompts';
-import { storeEvent } from '../../core/events';
-import { call } from '../../core/http';
+import { confirm } from '../../components/overlays/prompts';
+import { storeEvent } from '../../core/cache/events';
+import { call } from '../../core/server/http';
 import { showDone } from '../../core/toast';
 
 /** Returns the host's Cancel action, which asks first. */

@@ -1,10 +1,10 @@
 import { api, type EventView } from '@hereabouts/contract';
 import { useState } from 'react';
-import { useDiscardGuard } from '../../components/use-discard-guard';
-import { storeEvent } from '../../core/events';
-import { submitLongForm } from '../../core/forms';
-import { call } from '../../core/http';
-import { goBack } from '../../core/navigate';
+import { submitLongForm } from '../../components/forms/problems';
+import { useDiscardGuard } from '../../components/forms/use-discard-guard';
+import { storeEvent } from '../../core/cache/events';
+import { goBack } from '../../core/routing/navigate';
+import { call } from '../../core/server/http';
 import { showDone } from '../../core/toast';
 import { changesBetween, type EventValues, toValues } from './event-values';
 import { type EventForm, useEventForm } from './use-event-form';

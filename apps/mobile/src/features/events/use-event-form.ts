@@ -1,8 +1,8 @@
 import { startProblem } from '@hereabouts/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type DefaultValues, useForm, type UseFormReturn } from 'react-hook-form';
-import { type PhotoUpload, usePhotoUpload } from '../../components/use-photo-upload';
-import { asUtc } from '../../core/wall-clock';
+import { type PhotoUpload, usePhotoUpload } from '../../components/forms/use-photo-upload';
+import { asUtc } from '../../core/time/wall-clock';
 import type { WallClock } from '../../device/date-picker';
 import { type EventValues, eventValuesSchema } from './event-values';
 import { clockAt, knownSpot } from './spot';

@@ -1,5 +1,5 @@
 import { useController, useFormContext, useWatch } from 'react-hook-form';
-import { useNow } from '../../core/use-now';
+import { useNow } from '../../core/time/use-now';
 import type { WallClock } from '../../device/date-picker';
 import type { EventValues } from './event-values';
 import { moveStart, type Times } from './form-times';

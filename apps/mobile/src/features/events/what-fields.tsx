@@ -1,8 +1,8 @@
 import { EVENT_LIMITS } from '@hereabouts/contract';
 import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { FormField } from '../../components/text-field';
-import type { PhotoUpload } from '../../components/use-photo-upload';
+import { FormField } from '../../components/forms/text-field';
+import type { PhotoUpload } from '../../components/forms/use-photo-upload';
 import { CategoryField } from './category-field';
 import { CoverField } from './cover-field';
 import type { EventValues } from './event-values';

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { TextButton } from '../../components/button';
-import { FormField } from '../../components/text-field';
+import { FormField } from '../../components/forms/text-field';
 import { size } from '../../core/theme';
 import type { EventValues } from './event-values';
 import { PinPicker } from './pin-picker';

@@ -1,9 +1,9 @@
 import type { EventView } from '@hereabouts/contract';
 import type { ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
-import { Banner } from '../../components/banner';
+import { FieldProblem } from '../../components/forms/text-field';
 import { ChoiceCard } from '../../components/row';
-import { FieldProblem } from '../../components/text-field';
+import { Banner } from '../../components/states/banner';
 import type { EventValues } from './event-values';
 import { LimitField } from './limit-field';
 

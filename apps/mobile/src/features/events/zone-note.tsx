@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { Banner } from '../../components/banner';
-import { describeClock, describeZone } from '../../core/event-times';
-import { useNow } from '../../core/use-now';
+import { Banner } from '../../components/states/banner';
+import { describeClock, describeZone } from '../../core/time/event-times';
+import { useNow } from '../../core/time/use-now';
 import type { EventValues } from './event-values';
 import { clockAt, useSpot } from './spot';
 

@@ -1,13 +1,13 @@
 import { api, type Friend } from '@hereabouts/contract';
 import type { ReactNode } from 'react';
 import { Card } from '../../components/card';
-import { EmptyState } from '../../components/empty-state';
 import { IconButton } from '../../components/icon-button';
-import { MemberRow } from '../../components/member-row';
-import { PagedList } from '../../components/paged-list';
-import { goTo, goToTab } from '../../core/navigate';
-import { usePages } from '../../core/pages';
-import { queryFor } from '../../core/queries';
+import { PagedList } from '../../components/layout/paged-list';
+import { MemberRow } from '../../components/members/member-row';
+import { EmptyState } from '../../components/states/empty-state';
+import { usePages } from '../../core/cache/pages';
+import { queryFor } from '../../core/cache/queries';
+import { goTo, goToTab } from '../../core/routing/navigate';
 
 export const FIND_PEOPLE = { label: 'See who’s nearby', onPress: (): void => goToTab('People') };
 

@@ -3,8 +3,8 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { CountBadge } from '../../components/count-badge';
 import { Row } from '../../components/row';
-import { goTo } from '../../core/navigate';
-import { queryFor } from '../../core/queries';
+import { queryFor } from '../../core/cache/queries';
+import { goTo } from '../../core/routing/navigate';
 import { counted, dotted } from '../../core/words';
 
 function describeFriends({ friendCount, receivedCount }: FriendCounts): string {

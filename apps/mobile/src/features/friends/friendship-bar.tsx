@@ -5,7 +5,7 @@ import { Button, TextButton } from '../../components/button';
 import { Icon, type IconName } from '../../components/icon';
 import { rowStyles } from '../../components/row';
 import { Text } from '../../components/text';
-import { goTo } from '../../core/navigate';
+import { goTo } from '../../core/routing/navigate';
 import { size, space, type Tone } from '../../core/theme';
 import { AnswerButtons } from './answer-buttons';
 import { RequestsLeft } from './requests-left';

@@ -2,11 +2,11 @@ import { api, type FriendRequest, type RequestDirection } from '@hereabouts/cont
 import type { ReactNode } from 'react';
 import { Button } from '../../components/button';
 import { Card } from '../../components/card';
-import { EmptyState } from '../../components/empty-state';
-import { MemberRow } from '../../components/member-row';
-import { PagedList } from '../../components/paged-list';
-import { usePages } from '../../core/pages';
-import { queryFor } from '../../core/queries';
+import { PagedList } from '../../components/layout/paged-list';
+import { MemberRow } from '../../components/members/member-row';
+import { EmptyState } from '../../components/states/empty-state';
+import { usePages } from '../../core/cache/pages';
+import { queryFor } from '../../core/cache/queries';
 import { counted } from '../../core/words';
 import { AnswerButtons } from './answer-buttons';
 import { FIND_PEOPLE } from './friend-list';

@@ -2,7 +2,7 @@ import { api, FRIEND_LIMITS } from '@hereabouts/contract';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Text } from '../../components/text';
-import { queryFor } from '../../core/queries';
+import { queryFor } from '../../core/cache/queries';
 
 /** Draws nothing for a premium member. */
 export function RequestsLeft(): ReactNode {

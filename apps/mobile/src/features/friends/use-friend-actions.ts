@@ -1,12 +1,12 @@
 import { api, type Friendship, type Member } from '@hereabouts/contract';
 import { useMutation } from '@tanstack/react-query';
 import { selectionAsync } from 'expo-haptics';
-import { confirm } from '../../components/prompts';
-import { hasCode } from '../../core/failure';
-import { call } from '../../core/http';
-import { goTo } from '../../core/navigate';
-import { useIsOnline } from '../../core/online';
-import { queryClient, queryFor } from '../../core/queries';
+import { confirm } from '../../components/overlays/prompts';
+import { queryClient, queryFor } from '../../core/cache/queries';
+import { goTo } from '../../core/routing/navigate';
+import { hasCode } from '../../core/server/failure';
+import { call } from '../../core/server/http';
+import { useIsOnline } from '../../core/server/online';
 import { showDone, showError } from '../../core/toast';
 import { refreshFriendships } from './use-friend-sync';
 

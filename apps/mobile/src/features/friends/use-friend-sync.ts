@@ -1,6 +1,6 @@
 import { api } from '@hereabouts/contract';
-import { useServerEvent } from '../../core/live';
-import { refresh } from '../../core/queries';
+import { refresh } from '../../core/cache/queries';
+import { useServerEvent } from '../../core/server/live';
 
 export function refreshFriendships(): Promise<void> {
   return refresh(api.getFriends, api.getFriendRequests, api.getFriendCounts, api.getMember);

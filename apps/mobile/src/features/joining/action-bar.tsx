@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, TextButton } from '../../components/button';
 import { rowStyles } from '../../components/row';
-import { goTo, goToTab } from '../../core/navigate';
+import { goTo, goToTab } from '../../core/routing/navigate';
 import { space } from '../../core/theme';
 import { LeaveButton } from './leave-button';
 import { MainAction } from './main-action';

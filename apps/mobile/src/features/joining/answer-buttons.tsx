@@ -4,10 +4,10 @@ import { selectionAsync } from 'expo-haptics';
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { Button } from '../../components/button';
-import { confirm } from '../../components/prompts';
+import { confirm } from '../../components/overlays/prompts';
 import { rowStyles } from '../../components/row';
-import { call } from '../../core/http';
-import { useIsOnline } from '../../core/online';
+import { call } from '../../core/server/http';
+import { useIsOnline } from '../../core/server/online';
 import { changeEvent } from './change-event';
 import type { Answer } from './request-rows';
 

@@ -1,11 +1,11 @@
 import type { EventView } from '@hereabouts/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AvatarStack } from '../../components/avatar';
 import { Card, SectionTitle } from '../../components/card';
+import { AvatarStack } from '../../components/members/avatar';
 import { Chevron, rowStyles } from '../../components/row';
 import { Text } from '../../components/text';
-import { goTo } from '../../core/navigate';
+import { goTo } from '../../core/routing/navigate';
 import { space } from '../../core/theme';
 import { NoteBubble } from './note-bubble';
 import { SeatMeter, SeatSummary } from './seat-meter';

@@ -1,5 +1,5 @@
 import type { EventView } from '@hereabouts/contract';
-import { refreshEvent, storeEvent } from '../../core/events';
+import { refreshEvent, storeEvent } from '../../core/cache/events';
 
 /**
  * Shows the outcome of a write to an event. A failure reads the event again before it is thrown:

@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { Button } from '../../components/button';
 import { Text } from '../../components/text';
-import { describeError, hasCode } from '../../core/failure';
-import { call } from '../../core/http';
-import { useIsOnline } from '../../core/online';
+import { describeError, hasCode } from '../../core/server/failure';
+import { call } from '../../core/server/http';
+import { useIsOnline } from '../../core/server/online';
 import { changeEvent } from './change-event';
 import { useOnChange } from './use-on-change';
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/button';
 import { shortCount } from '../../components/count-badge';
-import { goTo } from '../../core/navigate';
+import { goTo } from '../../core/routing/navigate';
 import { space } from '../../core/theme';
 import { dotted } from '../../core/words';
 import { JoinButton } from './join-button';

@@ -3,10 +3,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '../../components/button';
-import { Sheet } from '../../components/sheet';
-import { FormField } from '../../components/text-field';
-import { describeError } from '../../core/failure';
-import { call } from '../../core/http';
+import { FormField } from '../../components/forms/text-field';
+import { Sheet } from '../../components/overlays/sheet';
+import { describeError } from '../../core/server/failure';
+import { call } from '../../core/server/http';
 import { showDone } from '../../core/toast';
 import { changeEvent } from './change-event';
 

@@ -1,7 +1,7 @@
 import type { EventView } from '@hereabouts/contract';
-import { describeDay } from '../../core/event-times';
-import { HAPPENING_NOW, isHappening } from '../../core/happening';
 import type { Tone } from '../../core/theme';
+import { describeDay } from '../../core/time/event-times';
+import { HAPPENING_NOW, isHappening } from '../../core/time/happening';
 import { counted, dotted } from '../../core/words';
 import { standingOf } from './standing';
 

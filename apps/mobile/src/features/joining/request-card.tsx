@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/card';
 import { CategoryMark } from '../../components/category';
-import { MemberRow } from '../../components/member-row';
+import { MemberRow } from '../../components/members/member-row';
 import { rowStyles } from '../../components/row';
 import { Text } from '../../components/text';
 import { space } from '../../core/theme';

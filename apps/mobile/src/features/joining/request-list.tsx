@@ -1,11 +1,11 @@
 import { api, type EventView } from '@hereabouts/contract';
 import { type ReactNode, useState } from 'react';
-import { EmptyState } from '../../components/empty-state';
-import { PagedList } from '../../components/paged-list';
-import { useEventUpdates } from '../../core/events';
-import { usePages } from '../../core/pages';
-import { queryFor, refresh } from '../../core/queries';
-import { useNow } from '../../core/use-now';
+import { PagedList } from '../../components/layout/paged-list';
+import { EmptyState } from '../../components/states/empty-state';
+import { useEventUpdates } from '../../core/cache/events';
+import { usePages } from '../../core/cache/pages';
+import { queryFor, refresh } from '../../core/cache/queries';
+import { useNow } from '../../core/time/use-now';
 import { CapacityCard } from './capacity-card';
 import { RequestCard } from './request-card';
 import { type RequestRow, toRequestRows } from './request-rows';

@@ -1,9 +1,9 @@
 import { api } from '@hereabouts/contract';
 import { useMemo } from 'react';
-import { cachedEvents, usePlanUpdates } from '../../core/events';
-import { forgetWhatWasSeen } from '../../core/forget';
-import { usePlans } from '../../core/plans';
-import { queryClient, queryFor, refresh } from '../../core/queries';
+import { cachedEvents, usePlanUpdates } from '../../core/cache/events';
+import { forgetWhatWasSeen } from '../../core/cache/forget';
+import { usePlans } from '../../core/cache/plans';
+import { queryClient, queryFor, refresh } from '../../core/cache/queries';
 import { seatsInDoubt } from './lost-seats';
 import { useOnChange } from './use-on-change';
 

@@ -1,5 +1,5 @@
 import type { Bounds, Point } from '@hereabouts/contract';
-import { wrapLongitude } from '../../core/longitude';
+import { wrapLongitude } from '../../core/place/longitude';
 import { degreesPerPoint } from '../../device/maps';
 
 export function widthOf({ west, east }: Bounds): number {

@@ -3,8 +3,8 @@ import { memo, type ReactNode, useState } from 'react';
 import { CategoryChip } from '../../components/category';
 import { Chip, ChipStrip } from '../../components/chip';
 import type { IconName } from '../../components/icon';
+import { Sheet } from '../../components/overlays/sheet';
 import { ChoiceCard } from '../../components/row';
-import { Sheet } from '../../components/sheet';
 import { toggled } from '../../core/toggled';
 import type { Filters } from './filters';
 

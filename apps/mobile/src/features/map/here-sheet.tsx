@@ -5,11 +5,11 @@ import { type SharedValue, useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { TextButton } from '../../components/button';
 import { Icon } from '../../components/icon';
-import { useTabBarReach } from '../../components/screen';
+import { useTabBarReach } from '../../components/layout/screen';
 import { Tappable } from '../../components/tappable';
 import { Text } from '../../components/text';
+import { useAndroidBack } from '../../core/routing/use-android-back';
 import { radius, space, themedStyles } from '../../core/theme';
-import { useAndroidBack } from '../../core/use-android-back';
 import { useHeaderReach } from './map-header';
 
 const HEADER_HEIGHT = 60;

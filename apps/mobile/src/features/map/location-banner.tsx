@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Banner } from '../../components/banner';
+import { Banner } from '../../components/states/banner';
 import { outside } from '../../core/outside';
-import { usePosition } from '../../core/position';
+import { usePosition } from '../../core/place/position';
 import { space } from '../../core/theme';
 
 export function LocationBanner({ onTurnOn }: { onTurnOn: () => void }): ReactNode {

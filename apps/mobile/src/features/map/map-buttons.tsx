@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { IconButton } from '../../components/icon-button';
-import { useIsOnline } from '../../core/online';
+import { useIsOnline } from '../../core/server/online';
 import { size, space, themedStyles } from '../../core/theme';
 
 interface Props {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { OfflineBanner } from '../../components/banner';
+import { OfflineBanner } from '../../components/states/banner';
 import { size } from '../../core/theme';
 import { FilterChips } from './filter-chips';
 import type { Filters } from './filters';

@@ -2,15 +2,15 @@ import type { Place, Point } from '@hereabouts/contract';
 import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PlaceResults } from '../../components/events/place-results';
 import { Glass } from '../../components/glass';
 import { Icon } from '../../components/icon';
 import { IconButton } from '../../components/icon-button';
-import { PlaceResults } from '../../components/place-results';
-import { useTabBarReach } from '../../components/screen';
-import { Scroll } from '../../components/scroll';
+import { useTabBarReach } from '../../components/layout/screen';
+import { Scroll } from '../../components/layout/scroll';
 import { MAX_TEXT_SCALE, Text } from '../../components/text';
+import { useAndroidBack } from '../../core/routing/use-android-back';
 import { fonts, radius, size, space, themedStyles, typeScale, useTheme } from '../../core/theme';
-import { useAndroidBack } from '../../core/use-android-back';
 
 const PROMPT = 'Search a city or place';
 

@@ -6,7 +6,7 @@ import {
   type Point,
 } from '@hereabouts/contract';
 import { memo, type ReactNode, useMemo } from 'react';
-import { EventPin } from '../../components/event-pin';
+import { EventPin } from '../../components/events/event-pin';
 import { outside } from '../../core/outside';
 import { ClusterDisc } from './cluster-disc';
 import { indexContent, marksIn } from './clustering';

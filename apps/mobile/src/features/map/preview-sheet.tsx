@@ -2,9 +2,9 @@ import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { type ReactNode, useEffect } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { type SharedValue, withTiming } from 'react-native-reanimated';
-import { useTabBarReach } from '../../components/screen';
+import { useTabBarReach } from '../../components/layout/screen';
+import { useAndroidBack } from '../../core/routing/use-android-back';
 import { motionMs, radius, space, themedStyles } from '../../core/theme';
-import { useAndroidBack } from '../../core/use-android-back';
 
 /** The map's logo, which its maker's terms keep in sight, lies between the card and the tabs. */
 const LOGO_ROOM = 32;

@@ -1,7 +1,7 @@
 import { type Bounds, haversineKm, type Point } from '@hereabouts/contract';
 import { type RefObject, useEffect, useMemo, useRef, useState } from 'react';
-import { locate, turnOnLocation, usePosition } from '../../core/position';
-import { useMe } from '../../core/session-state';
+import { locate, turnOnLocation, usePosition } from '../../core/place/position';
+import { useMe } from '../../core/session/session-state';
 import { type Camera, type MapHandle, type Viewport, ZOOM } from '../../device/maps';
 import { type Area, areaFor } from './area';
 import { cameraToFit, cameraToLift } from './camera';

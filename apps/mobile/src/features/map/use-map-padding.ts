@@ -1,4 +1,4 @@
-import { useTabBarReach } from '../../components/screen';
+import { useTabBarReach } from '../../components/layout/screen';
 import type { MapProps } from '../../device/maps';
 import { useHereSheetReach } from './here-sheet';
 import { useHeaderReach } from './map-header';

@@ -2,10 +2,10 @@ import { api, type CaseAction, caseActions, type ReportCase } from '@hereabouts/
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/button';
-import { choose, type MenuItem } from '../../components/prompts';
+import { choose, type MenuItem } from '../../components/overlays/prompts';
 import { rowStyles } from '../../components/row';
-import { call } from '../../core/http';
-import { useIsOnline } from '../../core/online';
+import { call } from '../../core/server/http';
+import { useIsOnline } from '../../core/server/online';
 import { useDecision } from './queues';
 
 const SANCTIONS: (MenuItem & { action: CaseAction })[] = [

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { EmptyState } from '../../components/empty-state';
-import { List } from '../../components/list';
-import { Loaded } from '../../components/loaded';
+import { List } from '../../components/layout/list';
+import { EmptyState } from '../../components/states/empty-state';
+import { Loaded } from '../../components/states/loaded';
 import { CaseCard } from './case-card';
 import { useCases } from './queues';
 

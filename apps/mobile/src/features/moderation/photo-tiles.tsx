@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { type DimensionValue, StyleSheet, View } from 'react-native';
 import { Photo } from '../../components/photo';
 import { Tappable } from '../../components/tappable';
-import { goTo } from '../../core/navigate';
+import { goTo } from '../../core/routing/navigate';
 import { radius, space, themedStyles } from '../../core/theme';
 
 const THUMBNAIL_SIDE = 84;

@@ -6,7 +6,7 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { queryFor, refresh } from '../../core/queries';
+import { queryFor, refresh } from '../../core/cache/queries';
 import { showDone } from '../../core/toast';
 
 // Other moderators work the same queues, so each is checked whenever it is opened.

@@ -1,10 +1,10 @@
 import { PROFILE_LIMITS } from '@hereabouts/contract';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { EmptyState } from '../../components/empty-state';
-import { List } from '../../components/list';
-import { Loaded } from '../../components/loaded';
-import { TextField } from '../../components/text-field';
+import { TextField } from '../../components/forms/text-field';
+import { List } from '../../components/layout/list';
+import { EmptyState } from '../../components/states/empty-state';
+import { Loaded } from '../../components/states/loaded';
 import { space } from '../../core/theme';
 import { useSettled } from '../../core/use-settled';
 import { useSuspensions } from './queues';

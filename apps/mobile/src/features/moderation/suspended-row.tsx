@@ -2,11 +2,11 @@ import { api, type Suspension } from '@hereabouts/contract';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/button';
 import { Card } from '../../components/card';
-import { MemberRow } from '../../components/member-row';
-import { confirm } from '../../components/prompts';
-import { call } from '../../core/http';
-import { useIsOnline } from '../../core/online';
-import { useNow } from '../../core/use-now';
+import { MemberRow } from '../../components/members/member-row';
+import { confirm } from '../../components/overlays/prompts';
+import { call } from '../../core/server/http';
+import { useIsOnline } from '../../core/server/online';
+import { useNow } from '../../core/time/use-now';
 import { describeAgo, dotted } from '../../core/words';
 import { useDecision } from './queues';
 

@@ -1,6 +1,6 @@
 import { appPaths, type EventView } from '@hereabouts/contract';
 import { subHours } from 'date-fns';
-import { describeStartClock } from '../../core/event-times';
+import { describeStartClock } from '../../core/time/event-times';
 import type { Reminder } from '../../device/notifications';
 
 /** One reminder, an hour ahead, for each event that the member is going to. */

@@ -1,9 +1,9 @@
 import { appPaths, type Notice } from '@hereabouts/contract';
-import { openPath } from '../../core/links';
-import { createMemberStore } from '../../core/member-stores';
-import { navigationRef } from '../../core/navigate';
-import { useConnection } from '../../core/online';
 import { outside } from '../../core/outside';
+import { openPath } from '../../core/routing/links';
+import { navigationRef } from '../../core/routing/navigate';
+import { useConnection } from '../../core/server/online';
+import { createMemberStore } from '../../core/session/member-stores';
 import { showToast } from '../../core/toast';
 
 // How long a push may trail the same notice on the socket.

@@ -1,10 +1,10 @@
 import { api } from '@hereabouts/contract';
 import { useEffect } from 'react';
-import { call } from '../../core/http';
-import { openPath } from '../../core/links';
-import { useCatchUp, useServerEvent } from '../../core/live';
 import { outside } from '../../core/outside';
-import { useSession } from '../../core/session-state';
+import { openPath } from '../../core/routing/links';
+import { call } from '../../core/server/http';
+import { useCatchUp, useServerEvent } from '../../core/server/live';
+import { useSession } from '../../core/session/session-state';
 import { showAsBanner, showAsToast } from './show-notice';
 import { useReminders } from './use-reminders';
 

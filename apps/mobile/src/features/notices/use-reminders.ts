@@ -1,9 +1,9 @@
 import type { EventView } from '@hereabouts/contract';
 import { useEffect } from 'react';
-import { useCatchUp } from '../../core/live';
-import { createSavedMemberStore } from '../../core/member-stores';
+import { usePlans } from '../../core/cache/plans';
 import { outside } from '../../core/outside';
-import { usePlans } from '../../core/plans';
+import { useCatchUp } from '../../core/server/live';
+import { createSavedMemberStore } from '../../core/session/member-stores';
 import { remindersFor } from './reminders';
 
 // Android reports "denied" both before its prompt and after a refusal, so the app keeps count.

@@ -1,9 +1,9 @@
 import { PROFILE_LIMITS } from '@hereabouts/contract';
 import type { ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
-import { GenderPicker } from '../../components/gender-picker';
+import { GenderPicker } from '../../components/forms/gender-picker';
+import { FormField } from '../../components/forms/text-field';
 import { Text } from '../../components/text';
-import { FormField } from '../../components/text-field';
 import { BirthDateField } from './birth-date-field';
 import type { OnboardingValues } from './use-onboarding';
 

@@ -1,8 +1,8 @@
 import { digitsOf } from '@hereabouts/contract';
 import { type ReactNode, useRef } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
+import { FieldProblem, TextField } from '../../components/forms/text-field';
 import { Text } from '../../components/text';
-import { FieldProblem, TextField } from '../../components/text-field';
 import { space, useTheme } from '../../core/theme';
 import type { TypedDate } from './birth-date';
 

@@ -1,9 +1,9 @@
 import { PROFILE_LIMITS } from '@hereabouts/contract';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { InterestPicker } from '../../components/interest-picker';
+import { InterestPicker } from '../../components/forms/interest-picker';
+import { FieldProblem } from '../../components/forms/text-field';
 import { Text } from '../../components/text';
-import { FieldProblem } from '../../components/text-field';
 import { useIsTallScreen } from './use-is-tall-screen';
 import type { OnboardingValues } from './use-onboarding';
 

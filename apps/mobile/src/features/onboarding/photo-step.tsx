@@ -3,11 +3,11 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/button';
 import { CategoryMark } from '../../components/category';
-import { Portrait } from '../../components/portrait';
+import { UploadProblem } from '../../components/forms/upload-problem';
+import type { PhotoUpload } from '../../components/forms/use-photo-upload';
+import { Portrait } from '../../components/members/portrait';
 import { Tappable } from '../../components/tappable';
 import { Text } from '../../components/text';
-import { UploadProblem } from '../../components/upload-problem';
-import type { PhotoUpload } from '../../components/use-photo-upload';
 import { space } from '../../core/theme';
 import type { OnboardingValues } from './use-onboarding';
 

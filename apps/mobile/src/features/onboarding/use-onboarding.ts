@@ -2,11 +2,11 @@ import { api, birthDateProblem, citySchema, newProfileSchema } from '@hereabouts
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
-import { type PhotoUpload, usePhotoUpload } from '../../components/use-photo-upload';
-import { hasCode } from '../../core/failure';
-import { call } from '../../core/http';
-import { setMe } from '../../core/session';
-import { type FormSteps, useFormSteps } from '../../core/use-form-steps';
+import { type FormSteps, useFormSteps } from '../../components/forms/use-form-steps';
+import { type PhotoUpload, usePhotoUpload } from '../../components/forms/use-photo-upload';
+import { hasCode } from '../../core/server/failure';
+import { call } from '../../core/server/http';
+import { setMe } from '../../core/session/session';
 import { toCalendarDate } from './birth-date';
 
 const typedBirthDateSchema = z

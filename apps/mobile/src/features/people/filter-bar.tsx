@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { Button } from '../../components/button';
 import { Chip, ChipStrip } from '../../components/chip';
-import { Sheet } from '../../components/sheet';
+import { Sheet } from '../../components/overlays/sheet';
 import { AgeFields, DistanceFields, InterestFields } from './filter-fields';
 import { describeAges, describeInterests, limitsAge } from './filters';
 import { usePeopleFilters } from './use-people';

@@ -2,9 +2,9 @@ import { PEOPLE_LIMITS } from '@hereabouts/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TextButton } from '../../components/button';
-import { InterestPicker } from '../../components/interest-picker';
+import { InterestPicker } from '../../components/forms/interest-picker';
 import { Text } from '../../components/text';
-import { useMe } from '../../core/session-state';
+import { useMe } from '../../core/session/session-state';
 import { describeAge, type PeopleFilters } from './filters';
 import { SliderField } from './slider-field';
 

@@ -2,7 +2,7 @@ import type { Member } from '@hereabouts/contract';
 import { type ReactNode, useState } from 'react';
 import { TextButton } from '../../components/button';
 import { Card, SectionTitle } from '../../components/card';
-import { MemberRow } from '../../components/member-row';
+import { MemberRow } from '../../components/members/member-row';
 import { counted } from '../../core/words';
 
 const SHOWN_AT_FIRST = 3;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { EmptyState } from '../../components/empty-state';
-import { goToTab } from '../../core/navigate';
-import { locate, turnOnLocation } from '../../core/position';
+import { EmptyState } from '../../components/states/empty-state';
+import { locate, turnOnLocation } from '../../core/place/position';
+import { goToTab } from '../../core/routing/navigate';
 import { canWiden, WIDEST_FILTERS } from './filters';
 import { usePeopleFilters } from './use-people';
 

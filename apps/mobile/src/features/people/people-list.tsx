@@ -1,7 +1,7 @@
 import { PEOPLE_LIMITS } from '@hereabouts/contract';
 import type { ReactNode } from 'react';
-import { LockedRows } from '../../components/locked-rows';
-import { PagedList } from '../../components/paged-list';
+import { PagedList } from '../../components/layout/paged-list';
+import { LockedRows } from '../../components/members/locked-rows';
 import { space } from '../../core/theme';
 import { counted } from '../../core/words';
 import { NoMatches, NoPosition } from './no-people';

@@ -1,14 +1,14 @@
 import { type Category, CATEGORY_NAMES, type Person } from '@hereabouts/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Avatar } from '../../components/avatar';
 import { Card } from '../../components/card';
 import { CategoryMark } from '../../components/category';
 import { Icon } from '../../components/icon';
-import { MemberName } from '../../components/member-row';
+import { Avatar } from '../../components/members/avatar';
+import { MemberName } from '../../components/members/member-row';
 import { rowStyles } from '../../components/row';
 import { Text } from '../../components/text';
-import { goTo } from '../../core/navigate';
+import { goTo } from '../../core/routing/navigate';
 import { space } from '../../core/theme';
 import { counted, describeDistance } from '../../core/words';
 

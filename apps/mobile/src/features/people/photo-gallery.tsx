@@ -1,9 +1,9 @@
 import type { MemberProfile } from '@hereabouts/contract';
 import { type ReactNode, useState } from 'react';
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
-import { Avatar } from '../../components/avatar';
+import { Avatar } from '../../components/members/avatar';
 import { Photo } from '../../components/photo';
-import { goTo } from '../../core/navigate';
+import { goTo } from '../../core/routing/navigate';
 import { motionMs, radius, space, themedStyles } from '../../core/theme';
 
 /** Leaves the name in sight on a small phone. */

@@ -1,11 +1,11 @@
 import { api, type PeoplePage } from '@hereabouts/contract';
 import { useEffect } from 'react';
 import { shallow } from 'zustand/shallow';
-import { createSavedMemberStore } from '../../core/member-stores';
-import { type Pages, usePages } from '../../core/pages';
-import { usePosition } from '../../core/position';
-import { queryFor, refresh } from '../../core/queries';
-import { useRefreshOnFocus } from '../../core/use-refresh-on-focus';
+import { type Pages, usePages } from '../../core/cache/pages';
+import { queryFor, refresh } from '../../core/cache/queries';
+import { useRefreshOnFocus } from '../../core/cache/use-refresh-on-focus';
+import { usePosition } from '../../core/place/position';
+import { createSavedMemberStore } from '../../core/session/member-stores';
 import { type PeopleFilters, WIDEST_FILTERS } from './filters';
 
 export const usePeopleFilters = createSavedMemberStore<PeopleFilters>(

@@ -6,7 +6,7 @@ import { Card, SectionTitle } from '../../components/card';
 import { Icon, type IconName } from '../../components/icon';
 import { Row } from '../../components/row';
 import { Text } from '../../components/text';
-import type { PremiumBenefit } from '../../core/routes';
+import type { PremiumBenefit } from '../../core/routing/routes';
 import { radius, space, themes } from '../../core/theme';
 
 const BENEFITS: Record<PremiumBenefit, { icon: IconName; title: string; caption: string }> = {

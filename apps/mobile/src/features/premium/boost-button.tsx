@@ -3,11 +3,11 @@ import { useMutation } from '@tanstack/react-query';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/button';
-import { hasCode } from '../../core/failure';
-import { call } from '../../core/http';
-import { goTo } from '../../core/navigate';
-import { useIsOnline } from '../../core/online';
-import { refreshMe, setMe } from '../../core/session';
+import { goTo } from '../../core/routing/navigate';
+import { hasCode } from '../../core/server/failure';
+import { call } from '../../core/server/http';
+import { useIsOnline } from '../../core/server/online';
+import { refreshMe, setMe } from '../../core/session/session';
 import { showError } from '../../core/toast';
 import type { BoostState } from './boost-state';
 

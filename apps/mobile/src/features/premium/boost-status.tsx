@@ -1,9 +1,9 @@
 import { BOOST_LIMITS } from '@hereabouts/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Portrait } from '../../components/portrait';
+import { Portrait } from '../../components/members/portrait';
 import { Text } from '../../components/text';
-import { useMe } from '../../core/session-state';
+import { useMe } from '../../core/session/session-state';
 import { radius, space, themedStyles } from '../../core/theme';
 import { BOOST_SECONDS, type BoostState, describeBoost, describeCountdown } from './boost-state';
 

@@ -1,10 +1,10 @@
 import { errorKinds } from '@hereabouts/contract';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
-import { Banner } from '../../components/banner';
 import { Button, TextButton } from '../../components/button';
-import { Bone, Skeleton } from '../../components/skeleton';
-import { useIsOnline } from '../../core/online';
+import { Banner } from '../../components/states/banner';
+import { Bone, Skeleton } from '../../components/states/skeleton';
+import { useIsOnline } from '../../core/server/online';
 import { size, space } from '../../core/theme';
 import type { Billing, Plan } from '../../device/billing';
 import { PlanCards } from './plan-cards';

@@ -1,7 +1,7 @@
 import { api, type Me } from '@hereabouts/contract';
-import { call } from '../../core/http';
 import { outside } from '../../core/outside';
-import { setMe } from '../../core/session';
+import { call } from '../../core/server/http';
+import { setMe } from '../../core/session/session';
 import type { Entitlement } from '../../device/billing';
 
 /** The app never decides that someone is premium: it hands the receipt to the server. */

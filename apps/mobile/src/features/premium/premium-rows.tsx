@@ -2,10 +2,10 @@ import { api, type Me } from '@hereabouts/contract';
 import { format } from 'date-fns';
 import type { ReactNode } from 'react';
 import { Row } from '../../components/row';
-import { goTo } from '../../core/navigate';
-import { useMe } from '../../core/session-state';
-import { useNow } from '../../core/use-now';
-import { useRefreshOnFocus } from '../../core/use-refresh-on-focus';
+import { useRefreshOnFocus } from '../../core/cache/use-refresh-on-focus';
+import { goTo } from '../../core/routing/navigate';
+import { useMe } from '../../core/session/session-state';
+import { useNow } from '../../core/time/use-now';
 import { boostStateAt, describeBoost } from './boost-state';
 import { useVisitors } from './use-visitors';
 

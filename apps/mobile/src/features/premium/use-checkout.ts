@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { Failure } from '../../core/failure';
+import { Failure } from '../../core/server/failure';
 import { showDone, showError, showToast } from '../../core/toast';
 import type { Billing } from '../../device/billing';
 import { redeem } from './entitlement';

@@ -1,10 +1,10 @@
 import { api } from '@hereabouts/contract';
 import { useEffect, useEffectEvent } from 'react';
-import { useCatchUp, useIsLive } from '../../core/live';
-import { queryClient, refresh } from '../../core/queries';
-import { refreshMe, setMe } from '../../core/session';
-import { useMe, useSession } from '../../core/session-state';
-import { useNow } from '../../core/use-now';
+import { queryClient, refresh } from '../../core/cache/queries';
+import { useCatchUp, useIsLive } from '../../core/server/live';
+import { refreshMe, setMe } from '../../core/session/session';
+import { useMe, useSession } from '../../core/session/session-state';
+import { useNow } from '../../core/time/use-now';
 import { syncEntitlement } from './entitlement';
 
 /** The lists are dropped, not just refreshed, so that locked rows do not live on offline. */

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { Card } from '../../components/card';
-import { EmptyState } from '../../components/empty-state';
-import { LockedRows } from '../../components/locked-rows';
-import { MemberRow } from '../../components/member-row';
-import { PagedList } from '../../components/paged-list';
-import { goTo } from '../../core/navigate';
-import { useMe } from '../../core/session-state';
-import { useNow } from '../../core/use-now';
+import { PagedList } from '../../components/layout/paged-list';
+import { LockedRows } from '../../components/members/locked-rows';
+import { MemberRow } from '../../components/members/member-row';
+import { EmptyState } from '../../components/states/empty-state';
+import { goTo } from '../../core/routing/navigate';
+import { useMe } from '../../core/session/session-state';
+import { useNow } from '../../core/time/use-now';
 import { counted, describeAgo } from '../../core/words';
 import { useVisitors } from './use-visitors';
 

@@ -1,8 +1,8 @@
 import type { Me } from '@hereabouts/contract';
 import type { ReactNode } from 'react';
 import { Row } from '../../components/row';
-import { goTo } from '../../core/navigate';
-import { useMe } from '../../core/session-state';
+import { goTo } from '../../core/routing/navigate';
+import { useMe } from '../../core/session/session-state';
 import { dotted } from '../../core/words';
 
 const VERIFICATION_CAPTIONS: Record<Me['verification'], string> = {

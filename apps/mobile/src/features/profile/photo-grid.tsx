@@ -1,13 +1,13 @@
 import { PROFILE_LIMITS } from '@hereabouts/contract';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { UploadProblem } from '../../components/forms/upload-problem';
+import { usePhotoUpload } from '../../components/forms/use-photo-upload';
 import { Icon } from '../../components/icon';
+import { showMenu } from '../../components/overlays/prompts';
 import { Photo } from '../../components/photo';
-import { showMenu } from '../../components/prompts';
 import { Tappable } from '../../components/tappable';
 import { Text } from '../../components/text';
-import { UploadProblem } from '../../components/upload-problem';
-import { usePhotoUpload } from '../../components/use-photo-upload';
 import { radius, space, themedStyles, useTheme } from '../../core/theme';
 
 interface Props {

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { SectionTitle } from '../../components/card';
-import { CityField } from '../../components/city-field';
-import { GenderPicker } from '../../components/gender-picker';
-import { InterestPicker } from '../../components/interest-picker';
-import { FieldProblem, FormField } from '../../components/text-field';
+import { CityField } from '../../components/forms/city-field';
+import { GenderPicker } from '../../components/forms/gender-picker';
+import { InterestPicker } from '../../components/forms/interest-picker';
+import { FieldProblem, FormField } from '../../components/forms/text-field';
 import { PhotoGrid } from './photo-grid';
 import type { ProfileValues } from './use-profile-form';
 

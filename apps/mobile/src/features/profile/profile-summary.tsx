@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Avatar } from '../../components/avatar';
 import { Button } from '../../components/button';
 import { CategoryChip } from '../../components/category';
 import { ChipCloud } from '../../components/chip';
-import { ProfileName } from '../../components/member-row';
+import { Avatar } from '../../components/members/avatar';
+import { ProfileName } from '../../components/members/member-row';
 import { Tappable } from '../../components/tappable';
 import { Text } from '../../components/text';
-import { goTo } from '../../core/navigate';
-import { useMe } from '../../core/session-state';
+import { goTo } from '../../core/routing/navigate';
+import { useMe } from '../../core/session/session-state';
 
 export function ProfileSummary(): ReactNode {
   const { id, displayName, age, bio, photoUrls, interests, verification } = useMe();

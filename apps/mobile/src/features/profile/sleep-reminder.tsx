@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { Banner } from '../../components/banner';
+import { Banner } from '../../components/states/banner';
 import { useSetting } from './use-setting';
 
 export function SleepReminder({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {

@@ -2,14 +2,14 @@ import { api, citySchema, type Me, profileFieldsSchema } from '@hereabouts/contr
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
-import { confirm } from '../../components/prompts';
-import { useDiscardGuard } from '../../components/use-discard-guard';
-import { submitLongForm } from '../../core/forms';
-import { call } from '../../core/http';
-import { goBack } from '../../core/navigate';
-import { refresh } from '../../core/queries';
-import { setMe } from '../../core/session';
-import { useMe } from '../../core/session-state';
+import { submitLongForm } from '../../components/forms/problems';
+import { useDiscardGuard } from '../../components/forms/use-discard-guard';
+import { confirm } from '../../components/overlays/prompts';
+import { refresh } from '../../core/cache/queries';
+import { goBack } from '../../core/routing/navigate';
+import { call } from '../../core/server/http';
+import { setMe } from '../../core/session/session';
+import { useMe } from '../../core/session/session-state';
 import { showDone } from '../../core/toast';
 
 const profileFormSchema = profileFieldsSchema.omit({ cityId: true }).extend({ city: citySchema });

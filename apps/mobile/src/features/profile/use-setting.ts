@@ -1,9 +1,9 @@
 import { api } from '@hereabouts/contract';
 import { useMutation } from '@tanstack/react-query';
-import { call } from '../../core/http';
-import { useIsOnline } from '../../core/online';
-import { setMe } from '../../core/session';
-import { useMe } from '../../core/session-state';
+import { call } from '../../core/server/http';
+import { useIsOnline } from '../../core/server/online';
+import { setMe } from '../../core/session/session';
+import { useMe } from '../../core/session/session-state';
 
 interface Setting {
   value: boolean;

@@ -1,6 +1,6 @@
 import { api, type Member } from '@hereabouts/contract';
-import { confirm } from '../../components/prompts';
-import { call } from '../../core/http';
+import { confirm } from '../../components/overlays/prompts';
+import { call } from '../../core/server/http';
 import { showDone, showError } from '../../core/toast';
 
 export const WHAT_A_BLOCK_DOES =

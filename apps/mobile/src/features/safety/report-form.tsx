@@ -8,13 +8,13 @@ import {
 } from '@hereabouts/contract';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { Banner } from '../../components/banner';
 import { Button, TextButton } from '../../components/button';
+import { TextField } from '../../components/forms/text-field';
 import { REPORT_REASONS } from '../../components/report-reasons';
 import { Row } from '../../components/row';
-import { TextField } from '../../components/text-field';
-import { call } from '../../core/http';
-import { useIsOnline } from '../../core/online';
+import { Banner } from '../../components/states/banner';
+import { call } from '../../core/server/http';
+import { useIsOnline } from '../../core/server/online';
 import { markReportSent, useReportDraft } from './report';
 
 interface Props {

@@ -1,8 +1,8 @@
 import { reportReasonSchema } from '@hereabouts/contract';
 import type { ReactNode } from 'react';
+import { Sheet } from '../../components/overlays/sheet';
 import { REPORT_REASONS } from '../../components/report-reasons';
 import { Row } from '../../components/row';
-import { Sheet } from '../../components/sheet';
 import { Text } from '../../components/text';
 import { closeReport, type ReportSubject, useReportDraft } from './report';
 import { ReportForm } from './report-form';

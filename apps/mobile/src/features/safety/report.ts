@@ -1,5 +1,5 @@
 import type { Member, ReportReason, ReportTarget } from '@hereabouts/contract';
-import { createMemberStore } from '../../core/member-stores';
+import { createMemberStore } from '../../core/session/member-stores';
 
 export interface ReportSubject extends ReportTarget {
   /** The reported member, the event's host or the message's sender. */

@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useRef, useState } from 'react';
 import { Button } from '../../components/button';
-import { EmptyState } from '../../components/empty-state';
+import { EmptyState } from '../../components/states/empty-state';
 import { outside } from '../../core/outside';
 import type { LocalPhoto } from '../../device/photos';
 import type { Shutter } from '../../device/selfie-camera';

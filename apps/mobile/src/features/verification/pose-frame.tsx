@@ -1,7 +1,7 @@
 import type { PoseCode } from '@hereabouts/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { describePose, PosePicture } from '../../components/pose';
+import { describePose, PosePicture } from '../../components/members/pose';
 import { rowStyles } from '../../components/row';
 import { Text } from '../../components/text';
 import { radius, themedStyles } from '../../core/theme';

@@ -1,8 +1,8 @@
 import { api } from '@hereabouts/contract';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
-import { NotLoaded } from '../../components/loaded';
-import { queryFor } from '../../core/queries';
+import { NotLoaded } from '../../components/states/loaded';
+import { queryFor } from '../../core/cache/queries';
 import type { LocalPhoto } from '../../device/photos';
 import { CameraStep } from './camera-step';
 import { PoseSkeleton, PoseStep } from './pose-step';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/button';
-import { Portrait } from '../../components/portrait';
+import { Portrait } from '../../components/members/portrait';
 import { Text } from '../../components/text';
-import { goBack } from '../../core/navigate';
-import { useMe } from '../../core/session-state';
+import { goBack } from '../../core/routing/navigate';
+import { useMe } from '../../core/session/session-state';
 import { space } from '../../core/theme';
 import { VerificationPage } from './verification-page';
 

@@ -25,7 +25,9 @@ async function encode(upload: Buffer): Promise<EncodedPhoto> {
   if (format !== 'jpeg') throw new Refusal('photo_unreadable', 'Photos must be JPEG.');
   if (width * height > PHOTO_LIMITS.pixels) throw new Refusal('photo_too_large');
 
-  const full = await fitWithin(upload, PHOTO_LIMITS.longestSide).toBuffer({ resolveWithObject: true });
+  const full = await fitWithin(upload, PHOTO_LIMITS.longestSide).toBuffer({
+    resolveWithObject: true,
+  });
   const thumbnail = await fitWithin(full.data, THUMBNAIL_SIDE).toBuffer();
   return {
     files: { full: full.data, thumbnail },

@@ -1,9 +1,9 @@
 import { api, type Message } from '@hereabouts/contract';
 import { setStringAsync } from 'expo-clipboard';
-import { confirm } from '../../../components/prompts';
-import { call } from '../../../core/http';
-import { goTo } from '../../../core/navigate';
+import { confirm } from '../../../components/overlays/prompts';
 import { outside } from '../../../core/outside';
+import { goTo } from '../../../core/routing/navigate';
+import { call } from '../../../core/server/http';
 import { showDone, showError, showToast } from '../../../core/toast';
 import { startReply } from '../composer/drafts';
 import { removeFromOutbox } from '../outbox/outbox';

@@ -3,7 +3,7 @@ import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { Icon } from '../../../components/icon';
 import { Text } from '../../../components/text';
-import { useMe } from '../../../core/session-state';
+import { useMe } from '../../../core/session/session-state';
 import { radius, space, themedStyles } from '../../../core/theme';
 import { useMemberColor } from '../member-color';
 import type { AnyMessage } from '../outbox/outgoing';

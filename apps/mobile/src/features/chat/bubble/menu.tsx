@@ -1,9 +1,9 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { type MenuAction, type MenuItem, showMenu } from '../../../components/prompts';
+import { type MenuAction, type MenuItem, showMenu } from '../../../components/overlays/prompts';
 import { Text } from '../../../components/text';
-import { useMe } from '../../../core/session-state';
+import { useMe } from '../../../core/session/session-state';
 import { space } from '../../../core/theme';
 import { dotted } from '../../../core/words';
 import { useMemberColor } from '../member-color';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Photo } from '../../../components/photo';
 import { Tappable } from '../../../components/tappable';
 import { Text } from '../../../components/text';
-import { useMe } from '../../../core/session-state';
+import { useMe } from '../../../core/session/session-state';
 import { radius, themedStyles, useTheme } from '../../../core/theme';
 import { useMemberColor } from '../member-color';
 import type { Quote } from '../quote';

@@ -1,4 +1,4 @@
-import { pickPhoto } from '../../../components/pick-photo';
+import { pickPhoto } from '../../../components/forms/pick-photo';
 import { outside } from '../../../core/outside';
 import { showError } from '../../../core/toast';
 import type { LocalPhoto } from '../../../device/photos';

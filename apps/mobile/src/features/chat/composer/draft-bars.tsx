@@ -7,7 +7,7 @@ import { Photo } from '../../../components/photo';
 import { rowStyles } from '../../../components/row';
 import { Text } from '../../../components/text';
 import { outside } from '../../../core/outside';
-import { useMe } from '../../../core/session-state';
+import { useMe } from '../../../core/session/session-state';
 import { radius, space } from '../../../core/theme';
 import { useMemberColor } from '../member-color';
 import type { UnsentPhoto } from '../outbox/outgoing';

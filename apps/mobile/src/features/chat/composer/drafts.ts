@@ -1,5 +1,5 @@
 import { isBlank, type Message } from '@hereabouts/contract';
-import { createSavedMemberStore } from '../../../core/member-stores';
+import { createSavedMemberStore } from '../../../core/session/member-stores';
 import { addToOutbox } from '../outbox/outbox';
 import type { UnsentPhoto } from '../outbox/outgoing';
 import { type Quote, quoteOf, withoutOriginal } from '../quote';

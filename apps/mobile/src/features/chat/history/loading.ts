@@ -1,7 +1,7 @@
 import { api, CHAT_LIMITS, errorKinds, type MessagePage } from '@hereabouts/contract';
-import { hasCode, refusal } from '../../../core/failure';
-import { forgetShownPhotos } from '../../../core/photo-cache';
-import { refresh } from '../../../core/queries';
+import { forgetShownPhotos } from '../../../core/cache/photo-cache';
+import { refresh } from '../../../core/cache/queries';
+import { hasCode, refusal } from '../../../core/server/failure';
 import { clearDraft } from '../composer/drafts';
 import { fetchRoom, isFirstUnreadSaved, roomAt, savedRoom } from './opening';
 import { firstSeqOf, lastSeqOf, merge } from './pages';

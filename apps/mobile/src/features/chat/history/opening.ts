@@ -1,6 +1,6 @@
 import { api, type MessagePage } from '@hereabouts/contract';
-import { call } from '../../../core/http';
-import { useSession } from '../../../core/session-state';
+import { call } from '../../../core/server/http';
+import { useSession } from '../../../core/session/session-state';
 import { listedConversation } from '../list/conversations';
 import { covers } from './pages';
 import { fetchAround, fetchPage } from './paging';

@@ -1,5 +1,5 @@
 import { api, type MessagePage, type PageQuery } from '@hereabouts/contract';
-import { call } from '../../../core/http';
+import { call } from '../../../core/server/http';
 import { covers, firstSeqOf, lastSeqOf, merge } from './pages';
 import { fetchUpToDate, inTurn, roomOf, UNLOADED, updateRoom } from './rooms';
 import { savedPage } from './saved-pages';

@@ -1,5 +1,5 @@
 import type { MessagePage } from '@hereabouts/contract';
-import { createMemberStore } from '../../../core/member-stores';
+import { createMemberStore } from '../../../core/session/member-stores';
 import { savedPage, savePage } from './saved-pages';
 
 /** A chat that is open on a screen. */

@@ -1,5 +1,5 @@
 import { api, type MessagePage } from '@hereabouts/contract';
-import { queryClient } from '../../../core/queries';
+import { queryClient } from '../../../core/cache/queries';
 import { endOf } from './pages';
 
 // The newest page of each recently used chat lives in the query cache, which is saved and bounded.

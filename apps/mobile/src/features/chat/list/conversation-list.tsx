@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { EmptyState } from '../../../components/empty-state';
-import { List } from '../../../components/list';
-import { Loaded } from '../../../components/loaded';
-import { goToTab } from '../../../core/navigate';
+import { List } from '../../../components/layout/list';
+import { EmptyState } from '../../../components/states/empty-state';
+import { Loaded } from '../../../components/states/loaded';
+import { goToTab } from '../../../core/routing/navigate';
 import { size, space, themedStyles } from '../../../core/theme';
-import { useNow } from '../../../core/use-now';
+import { useNow } from '../../../core/time/use-now';
 import { ConversationRow } from './conversation-row';
 import { conversationsQuery } from './conversations';
 

@@ -1,6 +1,6 @@
 import { api, type Conversation, type Message } from '@hereabouts/contract';
 import { useQuery } from '@tanstack/react-query';
-import { queryClient, queryFor, refresh } from '../../../core/queries';
+import { queryClient, queryFor, refresh } from '../../../core/cache/queries';
 import { readUpTo, withLastMessage } from './conversation-changes';
 
 export const conversationsQuery = queryFor(api.getConversations);

@@ -1,6 +1,6 @@
-import { Failure } from '../../../core/failure';
-import { createSavedMemberStore } from '../../../core/member-stores';
-import { ask } from '../../../core/socket';
+import { Failure } from '../../../core/server/failure';
+import { ask } from '../../../core/server/socket';
+import { createSavedMemberStore } from '../../../core/session/member-stores';
 import { listAsRead } from './conversations';
 
 /** How far each chat has been read, until the server knows. So reading offline counts too. */

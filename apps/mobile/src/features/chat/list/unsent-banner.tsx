@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Banner } from '../../../components/banner';
-import { goTo } from '../../../core/navigate';
+import { Banner } from '../../../components/states/banner';
+import { goTo } from '../../../core/routing/navigate';
 import { space } from '../../../core/theme';
 import { counted } from '../../../core/words';
 import { useOutbox } from '../outbox/outbox';

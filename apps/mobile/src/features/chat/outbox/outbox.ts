@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useEffectEvent } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { createMemberStore, createSavedMemberStore } from '../../../core/member-stores';
+import { createMemberStore, createSavedMemberStore } from '../../../core/session/member-stores';
 import { withoutOriginal } from '../quote';
 import type { Outgoing } from './outgoing';
 

@@ -1,11 +1,11 @@
 import { api } from '@hereabouts/contract';
-import { describeError, Failure, hasCode } from '../../../core/failure';
-import { uploadPhoto } from '../../../core/http';
-import { goTo } from '../../../core/navigate';
-import { useConnection } from '../../../core/online';
+import { refresh } from '../../../core/cache/queries';
 import { outside } from '../../../core/outside';
-import { refresh } from '../../../core/queries';
-import { ask } from '../../../core/socket';
+import { goTo } from '../../../core/routing/navigate';
+import { describeError, Failure, hasCode } from '../../../core/server/failure';
+import { uploadPhoto } from '../../../core/server/http';
+import { useConnection } from '../../../core/server/online';
+import { ask } from '../../../core/server/socket';
 import { showToast } from '../../../core/toast';
 import { roomOf } from '../history/rooms';
 import { receiveMessage } from '../receiving';

@@ -1,9 +1,9 @@
 import type { Conversation, MessagePage } from '@hereabouts/contract';
 import { type ReactNode, useLayoutEffect } from 'react';
-import { Loaded } from '../../../components/loaded';
-import { Screen } from '../../../components/screen';
-import { hasCode } from '../../../core/failure';
-import { useIsOnline } from '../../../core/online';
+import { Screen } from '../../../components/layout/screen';
+import { Loaded } from '../../../components/states/loaded';
+import { hasCode } from '../../../core/server/failure';
+import { useIsOnline } from '../../../core/server/online';
 import type { ReportMessage } from '../bubble/actions';
 import { Composer } from '../composer/composer';
 import { openRoom } from '../history/loading';

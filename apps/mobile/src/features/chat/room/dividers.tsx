@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../../components/text';
 import { radius, space, themedStyles } from '../../../core/theme';
-import { useNow } from '../../../core/use-now';
+import { useNow } from '../../../core/time/use-now';
 import { describeSentDay } from '../words';
 
 export function DayPill({ time }: { time: string }): ReactNode {

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { TextButton } from '../../../components/button';
 import { Text } from '../../../components/text';
-import { useCatchUp } from '../../../core/live';
-import { useIsOnline } from '../../../core/online';
+import { useCatchUp } from '../../../core/server/live';
+import { useIsOnline } from '../../../core/server/online';
 import { size, useTheme } from '../../../core/theme';
 import { loadMore, type Side } from '../history/paging';
 

@@ -4,7 +4,7 @@ import { type ReactElement, type ReactNode, useMemo, useRef } from 'react';
 import type { ScrollViewProps } from 'react-native';
 import { KeyboardChatScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useMe } from '../../../core/session-state';
+import { useMe } from '../../../core/session/session-state';
 import type { ReportMessage, Surroundings } from '../bubble/actions';
 import { MessageRow } from '../bubble/message-row';
 import { type Room, updateRoom } from '../history/rooms';

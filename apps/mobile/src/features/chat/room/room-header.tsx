@@ -1,12 +1,12 @@
 import type { Category, Conversation, EventView, Member } from '@hereabouts/contract';
 import type { ReactNode } from 'react';
-import { Avatar } from '../../../components/avatar';
 import { CategoryMark } from '../../../components/category';
-import { Header } from '../../../components/header';
-import { describeStart } from '../../../core/event-times';
-import { useEvent } from '../../../core/events';
-import { goTo } from '../../../core/navigate';
-import { useNow } from '../../../core/use-now';
+import { Header } from '../../../components/layout/header';
+import { Avatar } from '../../../components/members/avatar';
+import { useEvent } from '../../../core/cache/events';
+import { goTo } from '../../../core/routing/navigate';
+import { describeStart } from '../../../core/time/event-times';
+import { useNow } from '../../../core/time/use-now';
 import { dotted } from '../../../core/words';
 
 const PICTURE_SIZE = 42;

@@ -1,13 +1,13 @@
 import { type Conversation, READ_ONLY_WORDS, type ReadOnlyReason } from '@hereabouts/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState } from '../../../components/empty-state';
 import { Icon } from '../../../components/icon';
+import { Scroll } from '../../../components/layout/scroll';
 import { rowStyles } from '../../../components/row';
-import { Scroll } from '../../../components/scroll';
-import { Bone, Skeleton } from '../../../components/skeleton';
+import { EmptyState } from '../../../components/states/empty-state';
+import { Bone, Skeleton } from '../../../components/states/skeleton';
 import { Text } from '../../../components/text';
-import { goToTab } from '../../../core/navigate';
+import { goToTab } from '../../../core/routing/navigate';
 import { space } from '../../../core/theme';
 import { MessageRow } from '../bubble/message-row';
 import type { Outgoing } from '../outbox/outgoing';

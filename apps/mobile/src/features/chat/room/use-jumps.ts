@@ -1,8 +1,8 @@
 import type { MessagePage } from '@hereabouts/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { hasCode } from '../../../core/failure';
-import { useIsOnline } from '../../../core/online';
+import { hasCode } from '../../../core/server/failure';
+import { useIsOnline } from '../../../core/server/online';
 import { showError, showToast } from '../../../core/toast';
 import { covers } from '../history/pages';
 import { loadAround, loadNewest } from '../history/paging';

@@ -1,9 +1,9 @@
 import type { ReadMarker } from '@hereabouts/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
-import { useIsLive, useServerEvent } from '../../../core/live';
-import { useMe } from '../../../core/session-state';
-import { ask } from '../../../core/socket';
+import { useIsLive, useServerEvent } from '../../../core/server/live';
+import { ask } from '../../../core/server/socket';
+import { useMe } from '../../../core/session/session-state';
 
 const NONE: ReadMarker[] = [];
 

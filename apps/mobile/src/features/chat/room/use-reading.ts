@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ViewToken } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
-import { useIsForeground } from '../../../core/online';
+import { useIsForeground } from '../../../core/server/online';
 import { recountUnread } from '../list/conversations';
 import { markRead } from '../list/read-marks';
 import { type Row, seqOf } from './rows';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useCatchUp } from '../../../core/live';
+import { useCatchUp } from '../../../core/server/live';
 
 interface PhotoLoad {
   hasFailed: boolean;
