@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const { getAndroidPreset, getIOSPreset } = require('jest-expo/config');
 
 // UTC hides date faults.
@@ -31,6 +32,8 @@ function project({ watchPlugins, ...preset }) {
 
 module.exports = {
   projects: [project(getIOSPreset()), project(getAndroidPreset())],
+  // More servers than this would need more than PostgreSQL's usual 100 connections.
+  maxWorkers: Math.min(4, availableParallelism()),
   testTimeout: 90_000,
   workerIdleMemoryLimit: '1GB',
 };

@@ -23,6 +23,8 @@ async function restoreDatabase() {
 }
 
 beforeEach(async () => {
+  // The queue prints a trace for each worker that is asking for a job when the link is cut.
+  vi.spyOn(console, 'trace').mockReturnValue();
   [host, guest] = await world.members(2);
   event = await host.createEvent();
 });
@@ -73,8 +75,6 @@ test('the same session and socket work again once the database is back', async (
 test('an email whose job lost the database halfway goes out later', async () => {
   const { ctx } = world.server;
   const warn = vi.spyOn(ctx.log, 'warn');
-  // The queue prints a trace for each worker that was asking for a job at that moment.
-  vi.spyOn(console, 'trace').mockReturnValue();
   vi.spyOn(ctx.mailer, 'send').mockImplementationOnce(async () => {
     database.cut();
     throw new Error('The whole network is down');
