@@ -1,12 +1,12 @@
 import { STORAGE_KEYS } from '@hereabouts/dev/protocol';
 import { test as base, expect } from '@playwright/test';
-import { startServerProcess } from '../support/server/child';
+import { startHostedServer } from '../support/server/hosted-server';
 import { World } from '../support/world';
 
 export const test = base.extend({
   server: [
     async ({}, provide) => {
-      const server = await startServerProcess();
+      const server = await startHostedServer();
       await provide(server);
       await server.stop();
     },

@@ -5,6 +5,7 @@ const { CHROMIUM_PATH, JOURNEY_PORT = '8083', PREVIEW_URL } = process.env;
 const baseURL = PREVIEW_URL ?? `http://localhost:${JOURNEY_PORT}`;
 
 export default defineConfig({
+  globalSetup: '../support/server/start-host.ts',
   outputDir: '../../test-results',
   timeout: 120_000,
   expect: { timeout: 15_000 },

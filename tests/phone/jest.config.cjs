@@ -26,12 +26,16 @@ function project({ watchPlugins, ...preset }) {
     ],
     // Jest's phone has no real XMLHttpRequest, so requests go out through Node.
     moduleNameMapper: { ...preset.moduleNameMapper, '^axios$': require.resolve('axios') },
-    setupFilesAfterEnv: ['<rootDir>/tests/phone/support/native-mocks.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/tests/phone/support/native-mocks.ts',
+      '<rootDir>/tests/phone/support/node-settings.ts',
+    ],
   };
 }
 
 module.exports = {
   projects: [project(getIOSPreset()), project(getAndroidPreset())],
+  globalSetup: '../support/server/start-host.ts',
   // More servers than this would need more than PostgreSQL's usual 100 connections.
   maxWorkers: Math.min(4, availableParallelism()),
   testTimeout: 90_000,

@@ -36,4 +36,11 @@ export class Client {
     if (status >= 400) throw new Refused(data, status);
     return route.reply ? expectExactly(route.reply, data) : data;
   }
+
+  /** Calls a route that exists only for tests. */
+  async control(path, body = {}, options = {}) {
+    const { status, data } = await this.http.post(path, body, options);
+    if (status >= 400) throw new Error(`${path} failed: ${JSON.stringify(data)}`);
+    return data;
+  }
 }

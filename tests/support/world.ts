@@ -13,12 +13,6 @@ export class World {
     this.guest = new Client(url);
   }
 
-  async control(path, body = {}, options = {}) {
-    const { status, data } = await this.guest.http.post(path, body, options);
-    if (status >= 400) throw new Error(`${path} failed: ${JSON.stringify(data)}`);
-    return data;
-  }
-
   /**
    * A new member in Chicago's Loop. `options` takes the profile's fields, and `email`, `role`,
    * `premium`, `position` (null for none), `hasFace` and `onboarded`.
@@ -26,7 +20,7 @@ export class World {
   async member(options) {
     return new TestMember(
       this,
-      await this.control('/test/members', { ...this.memberDefaults, ...options }),
+      await this.guest.control('/test/members', { ...this.memberDefaults, ...options }),
     );
   }
 
@@ -41,11 +35,11 @@ export class World {
 
   async advanceClock(ms) {
     this.aheadMs += ms;
-    await this.control('/test/clock', { aheadMs: this.aheadMs });
+    await this.guest.control('/test/clock', { aheadMs: this.aheadMs });
   }
 
   finishJobs() {
-    return this.control('/test/finish-jobs');
+    return this.guest.control('/test/finish-jobs');
   }
 
   /** All mail to an address, oldest first, once queued mail has gone out. */
@@ -61,12 +55,12 @@ export class World {
   }
 
   jpeg(size) {
-    return this.control('/test/jpeg', size, { responseType: 'arraybuffer' });
+    return this.guest.control('/test/jpeg', size, { responseType: 'arraybuffer' });
   }
 
   async reset() {
     for (const socket of this.sockets.splice(0)) socket.close();
-    await this.control('/test/reset');
+    await this.guest.control('/test/reset');
     await this.advanceClock(-this.aheadMs);
   }
 }

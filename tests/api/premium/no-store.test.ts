@@ -7,7 +7,7 @@ const world = setUpWorld({ outside: { receiptVerifier: null } });
 
 test('a server with no store refuses every receipt', async () => {
   const sam = await world.member();
-  const body = await world.control('/dev/store/purchase', { planId: 'monthly' });
+  const body = await world.guest.control('/dev/store/purchase', { planId: 'monthly' });
 
   await expect(sam.call(api.redeemReceipt, { body })).rejects.toMatchObject({
     code: 'not_on_sale',

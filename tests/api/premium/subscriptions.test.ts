@@ -12,8 +12,8 @@ beforeEach(async () => {
   sam = await world.member();
 });
 
-const buy = (planId, renewed) => world.control('/dev/store/purchase', { planId, ...renewed });
-const endInStore = (purchase) => world.control('/dev/store/expire', purchase);
+const buy = (planId, renewed) => world.guest.control('/dev/store/purchase', { planId, ...renewed });
+const endInStore = (purchase) => world.guest.control('/dev/store/expire', purchase);
 const redeem = (member, body) => member.call(api.redeemReceipt, { body });
 const isPremium = async (member) => (await member.call(api.getMe)).isPremium;
 

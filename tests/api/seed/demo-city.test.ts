@@ -19,7 +19,7 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 
 async function signIn(email) {
-  const { token } = await world.control('/dev/sign-in', { email });
+  const { token } = await world.guest.control('/dev/sign-in', { email });
   return new Client(server.url, token);
 }
 

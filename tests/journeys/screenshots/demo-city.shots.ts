@@ -4,8 +4,10 @@ import { shoot } from './shoot';
 
 // dev/scripts/join-screens.ts makes the README's picture from these.
 test('the demo city', async ({ world, openApp }) => {
-  await world.control('/test/demo-city');
-  const page = await openApp(await world.control('/dev/sign-in', { email: 'sam@hereabouts.test' }));
+  await world.guest.control('/test/demo-city');
+  const page = await openApp(
+    await world.guest.control('/dev/sign-in', { email: 'sam@hereabouts.test' }),
+  );
   await expect(page.getByText(/^\d+ events here/)).toBeVisible();
   await shoot(page, 'demo-map');
   await tap(page, /^Coffee crawl, /);

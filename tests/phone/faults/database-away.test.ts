@@ -4,14 +4,14 @@ import { screen } from '@testing-library/react-native';
 import { Link } from '../../support/link';
 import { setUpPhone } from '../support';
 
-const serverEnvironment = {};
+const serverOptions = {};
 let database;
 
 beforeAll(async () => {
   database = await Link.to(configuredDatabaseUrl());
-  serverEnvironment.DATABASE_URL = database.url;
+  serverOptions.postgresUrl = database.url;
 });
-const { world, phone } = setUpPhone(serverEnvironment);
+const { world, phone } = setUpPhone(serverOptions);
 afterEach(() => database.restore());
 afterAll(() => database.close());
 

@@ -11,16 +11,16 @@ import {
 import { createDevServer } from '@hereabouts/dev/server/dev-server';
 import { addTestRoutes } from './test-routes';
 
-export async function createThrowawayDatabase() {
+export async function createThrowawayDatabase(postgresUrl = configuredDatabaseUrl()) {
   const name = `hereabouts_test_${randomUUID().slice(0, 8)}`;
-  const url = siblingDatabaseUrl(configuredDatabaseUrl(), name);
+  const url = siblingDatabaseUrl(postgresUrl, name);
   await createDatabaseIfMissing(url);
   return url;
 }
 
 /** The dev server on a throwaway database, with a clock that tests can move. */
-export async function startTestServer({ settings = {}, outside = {}, port = 0 } = {}) {
-  const databaseUrl = await createThrowawayDatabase();
+export async function startTestServer({ postgresUrl, settings = {}, outside = {}, port = 0 } = {}) {
+  const databaseUrl = await createThrowawayDatabase(postgresUrl);
   const mediaDir = await mkdtemp(join(tmpdir(), 'hereabouts-media-'));
   const clock = { aheadMs: 0 };
 
