@@ -37,14 +37,18 @@ function fitOf({ keys, area }: Entry, reading: Reading): number {
   return keys.includes(reading.start) ? FIT_POINTS.otherStart : NO_FIT;
 }
 
+// Few enough that every possible shortlist can be kept.
+const SHORTLIST_LETTERS = 3;
 const shortlists = new Map<string, Entry[]>();
 
-/** The entries with a word that starts with the key's first two letters. */
-function shortlistFor(key: string): Entry[] {
-  const letters = key.slice(0, 2);
+/** The entries with a word that starts with `letters`. */
+function shortlistFor(letters: string): Entry[] {
+  if (!letters) return allEntries();
+
   const startsWord = new RegExp(`[| ]${letters}`);
   const shortlist =
-    shortlists.get(letters) ?? allEntries().filter(({ keys }) => startsWord.test(keys));
+    shortlists.get(letters) ??
+    shortlistFor(letters.slice(0, -1)).filter(({ keys }) => startsWord.test(keys));
   shortlists.set(letters, shortlist);
   return shortlist;
 }
@@ -58,9 +62,10 @@ export function findByName(text: string, near: Point | undefined): Entry[] {
   const key = toSearchKey(text);
   if (!key) return [];
   const readings = readingsOf(key);
+  const [firstWord = ''] = key.split(' ');
 
   const matches: { entry: Entry; score: number }[] = [];
-  for (const entry of shortlistFor(key)) {
+  for (const entry of shortlistFor(firstWord.slice(0, SHORTLIST_LETTERS))) {
     const fit = readings.reduce((best, reading) => Math.max(best, fitOf(entry, reading)), NO_FIT);
     if (fit !== NO_FIT) matches.push({ entry, score: fit + prominenceOf(entry, near) });
   }
