@@ -34,7 +34,7 @@ export function isPremiumAt(premiumUntil: Date | null, now: Date): boolean {
   return premiumUntil !== null && premiumUntil > now;
 }
 
-const selectSession = compileOnce((db, tokenHash: string) =>
+const selectSession = compileOnce((db, { tokenHash }: { tokenHash: string }) =>
   db
     .selectFrom('sessions')
     .leftJoin('users', 'users.authId', 'sessions.accountId')
@@ -45,7 +45,7 @@ const selectSession = compileOnce((db, tokenHash: string) =>
 );
 
 async function findSession(ctx: Context, token: string): Promise<Session | null> {
-  const [row] = await selectSession(ctx.db, hashToken(token));
+  const [row] = await selectSession(ctx.db, { tokenHash: hashToken(token) });
   if (!row) return null;
 
   const { id, accountId, userId, role, position } = row;

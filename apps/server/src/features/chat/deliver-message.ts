@@ -35,7 +35,7 @@ async function pushMessage(tx: Context, message: Message, audience: string[]): P
   await enqueue(tx, pushNotice, [{ userIds, notice, eventId: event?.id }]);
 }
 
-const selectDelivery = compileOnce((db, messageId: string) =>
+const selectDelivery = compileOnce((db, { messageId }: { messageId: string }) =>
   db
     .selectFrom('messages')
     .innerJoin('conversations', 'conversations.id', 'messages.conversationId')
@@ -49,7 +49,7 @@ const selectDelivery = compileOnce((db, messageId: string) =>
 
 /** Sends a stored message to all who may see it, and returns it as its sender sees it. */
 export async function deliverMessage(tx: Context, messageId: string): Promise<Message> {
-  const [delivery] = await selectDelivery(tx.db, messageId);
+  const [delivery] = await selectDelivery(tx.db, { messageId });
   if (!delivery) throw new Refusal('chat_not_available');
   const { message, audience, deniedQuote } = delivery;
 

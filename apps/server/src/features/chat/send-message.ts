@@ -6,7 +6,7 @@ import type { Viewer } from '../../core/sessions';
 import { canReadConversation, readOnlyReason } from '../access/conversations';
 import { attachPhotos, photoIdOf } from '../media/photos';
 import { deliverMessage } from './deliver-message';
-import { findMessages } from './history';
+import { findOwnMessage } from './history';
 import { previewOf } from './preview';
 import { requireConversation } from './require-conversation';
 
@@ -69,12 +69,7 @@ async function insertMessage(
 async function findEarlierOrRefuse(ctx: Context, senderId: string, draft: Draft): Promise<Message> {
   const { conversationId, clientId } = draft;
   const { readOnlyReason: reason } = await requireConversation(ctx, senderId, conversationId);
-  const [earlier] = await findMessages(ctx, senderId, {
-    conversationId,
-    where: sql`sender_id = ${senderId} and client_id = ${clientId}`,
-    order: 'asc',
-    limit: 1,
-  });
+  const earlier = await findOwnMessage(ctx, { viewerId: senderId, conversationId }, clientId);
   if (earlier) return earlier;
   // Without a reason, the chat has opened to the sender just now, and their next try will do.
   throw reason

@@ -138,12 +138,12 @@ export async function readEvents(
 }
 
 // Not `readEvents` with one id: PostgreSQL plans anew for every list, and keeps this plan.
-const selectView = compileOnce((db, viewerId: string, eventId: string) =>
+const selectView = compileOnce((db, { viewerId, eventId }: { viewerId: string; eventId: string }) =>
   selectViews(db, viewerId, sql`events.id = ${eventId}`),
 );
 
 export async function readEvent(ctx: Context, viewer: Viewer, eventId: string): Promise<EventView> {
-  const [row] = await selectView(ctx.db, viewer.id, eventId);
+  const [row] = await selectView(ctx.db, { viewerId: viewer.id, eventId });
   if (!row) throw new Refusal('event_not_available');
   return toEventView(row, viewer, ctx.now());
 }

@@ -11,20 +11,21 @@ import { requireScheduled } from '../events/status';
 import { tellHostOfRequest } from './joining-notices';
 import { findStanding, hasSeatOrRequest, moveTo } from './participation';
 
-const selectSeats = compileOnce((db, viewerId: string, eventId: string) =>
-  db
-    .selectFrom('events')
-    .leftJoin('participations as own', (join) =>
-      join.onRef('own.eventId', '=', 'events.id').on('own.userId', '=', viewerId),
-    )
-    .select(['status', 'finishAt', 'participantCount', 'maxParticipants', 'own.state'])
-    .where('events.id', '=', eventId)
-    .where(canSeeEvent(viewerId)),
+const selectSeats = compileOnce(
+  (db, { viewerId, eventId }: { viewerId: string; eventId: string }) =>
+    db
+      .selectFrom('events')
+      .leftJoin('participations as own', (join) =>
+        join.onRef('own.eventId', '=', 'events.id').on('own.userId', '=', viewerId),
+      )
+      .select(['status', 'finishAt', 'participantCount', 'maxParticipants', 'own.state'])
+      .where('events.id', '=', eventId)
+      .where(canSeeEvent(viewerId)),
 );
 
 /** Whether a newcomer can be told "full" without waiting for the lock. */
 async function isPlainlyFull(ctx: Context, viewer: Viewer, eventId: string): Promise<boolean> {
-  const [event] = await selectSeats(ctx.db, viewer.id, eventId);
+  const [event] = await selectSeats(ctx.db, { viewerId: viewer.id, eventId });
   if (!event) throw new Refusal('event_not_available');
 
   requireScheduled(event, ctx.now());

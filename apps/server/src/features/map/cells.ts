@@ -1,6 +1,7 @@
 import type { Bounds, MapCell, Point } from '@hereabouts/contract';
 import { sql } from 'kysely';
-import type { EventsOnMap } from './on-map';
+import type { Database } from '../../core/database';
+import { eventsOnMap, type MapSearch } from './on-map';
 import { pointToMetre, toMetre } from './rounding';
 
 /** Few enough that a lone event in every cell still fits in a reply. */
@@ -31,9 +32,13 @@ interface Counted {
   loneIds: string[];
 }
 
-export async function countInCells(onMap: EventsOnMap, bounds: Bounds): Promise<Counted> {
+export async function countInCells(
+  db: Database,
+  search: MapSearch,
+  bounds: Bounds,
+): Promise<Counted> {
   const size = cellDegreesFor(bounds);
-  const rows = await onMap
+  const rows = await eventsOnMap(db, search)
     .select([
       sql<number>`count(*)`.as('count'),
       sql<string>`(array_agg(id))[1]`.as('firstId'),

@@ -7,7 +7,7 @@ import {
   type Point,
 } from '@hereabouts/contract';
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
-import type { Context } from '../../core/context';
+import type { Database } from '../../core/database';
 import { isAnyOf } from '../../core/sql';
 import type { Tables } from '../../core/tables';
 import type { EventRow } from '../../core/tables/events';
@@ -21,28 +21,53 @@ interface ShownRow extends EventRow {
   isGoing: boolean;
 }
 
-export type EventsOnMap = SelectQueryBuilder<Tables & { shown: ShownRow }, 'shown', object>;
+type EventsOnMap = SelectQueryBuilder<Tables & { shown: ShownRow }, 'shown', object>;
 
-function isWithin(column: string, bounds: Bounds, margin = 0): RawBuilder<boolean> {
-  const inEachBox = splitAt180(bounds).map(
-    ({ west, south, east, north }) => sql`${sql.ref(column)} <@ box(
-      point(${west - margin}, ${south - margin}), point(${east + margin}, ${north + margin})
-    )`,
-  );
+/** What one viewer asks of the map, as values that a query can bind. */
+export interface MapSearch {
+  viewerId: string;
+  now: Date;
+  horizon: Date | null;
+  categories: string[] | null;
+  ids: string[] | null;
+  /** The viewport. It has a second box when it crosses longitude 180. */
+  view: string;
+  viewPast180: string | null;
+  /** The index knows only `pin`, which is at most half a cell from the point that a guest sees. */
+  reach: string;
+  reachPast180: string | null;
+}
+
+function toBox({ west, south, east, north }: Bounds, margin = 0): string {
+  return `(${west - margin},${south - margin}),(${east + margin},${north + margin})`;
+}
+
+export function toMapSearch(viewerId: string, query: MapQuery, now: Date): MapSearch {
+  const [before180, past180] = splitAt180(query.bbox);
+  return {
+    viewerId,
+    now,
+    horizon: horizonOf(query.when, new TZDate(now, query.timeZone)),
+    categories: query.categories.length > 0 ? query.categories : null,
+    ids: null,
+    view: toBox(before180),
+    viewPast180: past180 ? toBox(past180) : null,
+    reach: toBox(before180, GRID_DEGREES / 2),
+    reachPast180: past180 ? toBox(past180, GRID_DEGREES / 2) : null,
+  };
+}
+
+function isWithin(column: string, ...boxes: (string | null)[]): RawBuilder<boolean> {
+  const inEachBox = boxes.filter(Boolean).map((box) => sql`${sql.ref(column)} <@ ${box}::box`);
   return sql`(${sql.join(inEachBox, sql` or `)})`;
 }
 
 /** The events on this viewer's map, to select from. PostgreSQL skips the columns that go unused. */
-export function eventsOnMap(
-  ctx: Context,
-  viewerId: string,
-  query: MapQuery & { ids?: string[] },
-): EventsOnMap {
-  const { bbox, categories, when, timeZone, ids } = query;
-  const horizon = horizonOf(when, new TZDate(ctx.now(), timeZone));
+export function eventsOnMap(db: Database, search: MapSearch): EventsOnMap {
+  const { viewerId, now, horizon, categories, ids } = search;
   const seesDetails = canSeeEventDetails(viewerId);
 
-  let nearby = ctx.db
+  let nearby = db
     .selectFrom('events')
     .selectAll()
     .select([
@@ -51,15 +76,14 @@ export function eventsOnMap(
       isGoing(viewerId).as('isGoing'),
     ])
     .where('status', '=', sql.lit('scheduled'))
-    .where('finishAt', '>', ctx.now())
-    // The index knows only `pin`, which is at most half a cell from the point that a guest sees.
-    .where(isWithin('pin', bbox, GRID_DEGREES / 2))
+    .where('finishAt', '>', now)
+    .where(isWithin('pin', search.reach, search.reachPast180))
     .where(canSeeEvent(viewerId))
     // Keeps this a step of its own. Merged with the next, it would work out `spot` at every use.
     .offset(sql.lit(0));
-  if (categories.length > 0) nearby = nearby.where(isAnyOf('category', categories));
+  if (categories) nearby = nearby.where(isAnyOf('category', categories));
   if (horizon) nearby = nearby.where('startAt', '<', horizon);
   if (ids) nearby = nearby.where(isAnyOf('id', ids));
 
-  return ctx.db.selectFrom(nearby.as('shown')).where(isWithin('spot', bbox));
+  return db.selectFrom(nearby.as('shown')).where(isWithin('spot', search.view, search.viewPast180));
 }

@@ -5,18 +5,27 @@ import {
   roundedDistanceKm,
 } from '@hereabouts/contract';
 import { sql } from 'kysely';
+import { compileOnce } from '../../core/compile-once';
+import type { Database } from '../../core/database';
 import type { Viewer } from '../../core/sessions';
 import { withOffsetOf } from '../../core/zoned-time';
-import type { EventsOnMap } from './on-map';
+import { eventsOnMap, type MapSearch } from './on-map';
 import { pointToMetre } from './rounding';
 
-/** Null when there are more events than a reply may hold. */
-export async function readPins(onMap: EventsOnMap, viewer: Viewer): Promise<MapEvent[] | null> {
-  const rows = await onMap
+const selectPins = compileOnce((db, search: MapSearch) =>
+  eventsOnMap(db, search)
     .select(['id', 'title', 'category', 'startAt', 'endAt', 'timeZone', 'visibility'])
     .select(['spot', 'seesDetails', 'isGoing'])
-    .limit(sql.lit(MAX_PINS + 1))
-    .execute();
+    .limit(sql.lit(MAX_PINS + 1)),
+);
+
+/** Null when there are more events than a reply may hold. */
+export async function readPins(
+  db: Database,
+  viewer: Viewer,
+  search: MapSearch,
+): Promise<MapEvent[] | null> {
+  const rows = await selectPins(db, search);
   if (rows.length > MAX_PINS) return null;
 
   return rows.map((row) => ({

@@ -2,7 +2,7 @@ import type { MapContent, MapQuery } from '@hereabouts/contract';
 import type { Context } from '../../core/context';
 import type { Viewer } from '../../core/sessions';
 import { countInCells } from './cells';
-import { eventsOnMap } from './on-map';
+import { toMapSearch } from './on-map';
 import { readPins } from './pins';
 
 export async function readViewport(
@@ -10,14 +10,11 @@ export async function readViewport(
   viewer: Viewer,
   query: MapQuery,
 ): Promise<MapContent> {
-  const onMap = eventsOnMap(ctx, viewer.id, query);
-  const events = await readPins(onMap, viewer);
+  const search = toMapSearch(viewer.id, query, ctx.now());
+  const events = await readPins(ctx.db, viewer, search);
   if (events) return { events, cells: [] };
 
-  const { cells, loneIds } = await countInCells(onMap, query.bbox);
-  const loneEvents = await readPins(
-    eventsOnMap(ctx, viewer.id, { ...query, ids: loneIds }),
-    viewer,
-  );
+  const { cells, loneIds } = await countInCells(ctx.db, search, query.bbox);
+  const loneEvents = await readPins(ctx.db, viewer, { ...search, ids: loneIds });
   return { events: loneEvents ?? [], cells };
 }
