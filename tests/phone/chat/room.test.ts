@@ -82,6 +82,20 @@ test('typing re-renders no bubble', async () => {
   expect(drawBubble).not.toHaveBeenCalled();
 });
 
+test('a new message re-renders no earlier bubble', async () => {
+  const drawBubble = jest.spyOn(content, 'contentOf');
+  await maya.send(chat, 'Table is booked');
+  await openAs(leo);
+  await screen.findByText('Table is booked');
+  drawBubble.mockClear();
+
+  await priya.send(chat, 'On my way');
+  await screen.findByText('On my way');
+
+  const drawnTexts = drawBubble.mock.results.map(({ value }) => value.text);
+  expect(new Set(drawnTexts)).toEqual(new Set(['On my way']));
+});
+
 test('a link opens', async () => {
   await maya.send(chat, 'The menu is at https://example.com/tacos.');
   await openAs(leo);
