@@ -1,6 +1,6 @@
 import { degreesPerPoint } from '@hereabouts/mobile/src/device/maps';
 import { act } from '@testing-library/react-native';
-import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useLayoutEffect, useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 const SIZE = { width: 390, height: 560 };
@@ -34,7 +34,8 @@ export function createTestMaps() {
 
     useImperativeHandle(ref, () => ({ moveTo: setCamera }));
     useEffect(() => void settle(viewportOf(camera)), [camera]);
-    useEffect(() => {
+    // A test may drag the map as soon as it shows, which can be before plain effects have run.
+    useLayoutEffect(() => {
       const map = { getCamera: () => getCamera(), setCamera };
       open.push(map);
       return () => void open.splice(open.indexOf(map), 1);
