@@ -1,13 +1,13 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig, type TestProjectInlineConfiguration } from 'vitest/config';
 
-const FAULTS = 'tests/api/faults/*.test.ts';
+const MOCKS_MODULES = ['tests/api/faults/uploads.test.ts'];
 
 const projects: TestProjectInlineConfiguration['test'][] = [
   { name: 'unit', include: ['{apps,packages}/*/src/**/*.test.ts'] },
-  { name: 'api', include: ['tests/api/**/*.test.ts'], exclude: [FAULTS] },
-  // These mock modules, so each file needs its own copy of the server.
-  { name: 'faults', include: [FAULTS], isolate: true },
+  { name: 'api', include: ['tests/api/**/*.test.ts'], exclude: MOCKS_MODULES },
+  // A file that mocks a module needs its own copy of the server.
+  { name: 'api-isolated', include: MOCKS_MODULES, isolate: true },
   { name: 'cluster', include: ['tests/cluster/**/*.test.ts'] },
   {
     name: 'release',
@@ -19,8 +19,8 @@ const projects: TestProjectInlineConfiguration['test'][] = [
 
 export default defineConfig({
   test: {
-    // More servers than this would need more than PostgreSQL's usual 100 connections.
-    maxWorkers: Math.min(4, availableParallelism()),
+    // A spare worker runs while another waits. Five would pass PostgreSQL's usual 100 connections.
+    maxWorkers: Math.min(4, availableParallelism() + 1),
     // Loading the server takes longer than most files' tests do.
     isolate: false,
     testTimeout: 60_000,

@@ -37,7 +37,8 @@ export default defineConfig({
   webServer: PREVIEW_URL
     ? undefined
     : {
-        command: `expo export --platform web --no-minify && expo serve --port ${JOURNEY_PORT}`,
+        // Left to itself, Metro uses one of two cores.
+        command: `expo export --platform web --no-minify --max-workers 2 && expo serve --port ${JOURNEY_PORT}`,
         cwd: '../../dev/preview',
         env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
         url: baseURL,

@@ -45,7 +45,7 @@ beforeEach(async () => {
     after: undefined,
     coverUrl: null,
     photoUrl: null,
-    photoUrls: [await member.upload('profile')],
+    photoUrls: [await member.upload('profile', await world.jpeg({ width: 8, height: 8 }))],
     selfieUrl: `/media/${randomUUID()}`,
   };
 });
