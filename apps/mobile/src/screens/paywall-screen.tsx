@@ -2,9 +2,7 @@ import type { ReactNode } from 'react';
 import { Header } from '../components/layout/header';
 import { Screen } from '../components/layout/screen';
 import { Scroll } from '../components/layout/scroll';
-import { PageLink } from '../components/page-link';
 import { Row } from '../components/row';
-import { Text } from '../components/text';
 import { outside } from '../core/outside';
 import { useCloseScreen } from '../core/routing/navigate';
 import type { ScreenProps } from '../core/routing/routes';
@@ -12,6 +10,7 @@ import { useMe } from '../core/session/session-state';
 import { Benefits } from '../features/premium/benefits';
 import { Checkout, NotOnSale } from '../features/premium/checkout';
 import { describeSubscription } from '../features/premium/premium-rows';
+import { RenewalTerms } from '../features/premium/renewal-terms';
 
 function Offer(): ReactNode {
   const subscription = describeSubscription(useMe());
@@ -23,14 +22,17 @@ function Offer(): ReactNode {
 
 export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactNode {
   return (
-    <Screen header={<Header closes title="Hereabouts Premium" />} footer={<Offer />}>
+    <Screen
+      header={<Header closes title="Hereabouts Premium" />}
+      footer={
+        <>
+          <Offer />
+          <RenewalTerms />
+        </>
+      }
+    >
       <Scroll>
         <Benefits leading={route.params?.benefit ?? 'people'} />
-        <Text variant="small" tone="muted" centered>
-          A subscription renews until you cancel it in your app store. See the{' '}
-          <PageLink page="terms">Terms</PageLink> and{' '}
-          <PageLink page="privacy">Privacy Policy</PageLink>.
-        </Text>
       </Scroll>
     </Screen>
   );

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { InterestPicker } from '../../components/forms/interest-picker';
 import { FieldProblem } from '../../components/forms/text-field';
+import { useIsTallScreen } from '../../components/layout/use-is-tall-screen';
 import { Text } from '../../components/text';
-import { useIsTallScreen } from './use-is-tall-screen';
 import type { OnboardingValues } from './use-onboarding';
 
 export function InterestsStep(): ReactNode {

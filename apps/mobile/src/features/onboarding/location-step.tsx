@@ -7,6 +7,7 @@ import { Card } from '../../components/card';
 import { MapArt } from '../../components/events/map-art';
 import { CityField } from '../../components/forms/city-field';
 import { FieldProblem } from '../../components/forms/text-field';
+import { useIsTallScreen } from '../../components/layout/use-is-tall-screen';
 import { Row } from '../../components/row';
 import { Banner } from '../../components/states/banner';
 import { Text } from '../../components/text';
@@ -14,7 +15,6 @@ import { outside } from '../../core/outside';
 import { findFix } from '../../core/place/position';
 import { call } from '../../core/server/http';
 import { radius, themedStyles } from '../../core/theme';
-import { useIsTallScreen } from './use-is-tall-screen';
 import type { OnboardingValues } from './use-onboarding';
 
 async function findOwnCity(): Promise<City | null> {

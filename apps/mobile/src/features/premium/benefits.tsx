@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, SectionTitle } from '../../components/card';
 import { Icon, type IconName } from '../../components/icon';
+import { useIsTallScreen } from '../../components/layout/use-is-tall-screen';
 import { Row } from '../../components/row';
 import { Text } from '../../components/text';
 import type { PremiumBenefit } from '../../core/routing/routes';
@@ -35,6 +36,7 @@ const BENEFITS: Record<PremiumBenefit, { icon: IconName; title: string; caption:
 
 /** All five, with the one that the member came for at the top. */
 export function Benefits({ leading }: { leading: PremiumBenefit }): ReactNode {
+  const isTallScreen = useIsTallScreen();
   const lead = BENEFITS[leading];
   const others = Object.values(BENEFITS).filter((benefit) => benefit !== lead);
 
@@ -44,12 +46,12 @@ export function Benefits({ leading }: { leading: PremiumBenefit }): ReactNode {
         colors={[themes.light.colors.fill, themes.light.categories.nightlife]}
         start={{ x: 0, y: 0 }}
         end={{ x: 1, y: 1 }}
-        style={styles.hero}
+        style={[styles.hero, !isTallScreen && styles.lowHero]}
       >
         <View style={styles.watermark}>
           <Icon name={lead.icon} size={150} tone="onFill" />
         </View>
-        <Text variant="title" tone="onFill">
+        <Text variant={isTallScreen ? 'title' : 'heading'} tone="onFill">
           {lead.title}
         </Text>
         <Text tone="onFill">{lead.caption}</Text>
@@ -72,6 +74,7 @@ const styles = StyleSheet.create({
     paddingTop: 2 * space.lg,
     borderRadius: radius.sheet,
   },
+  lowHero: { paddingTop: space.md, paddingBottom: space.md },
   watermark: {
     position: 'absolute',
     top: -space.xl,
