@@ -56,7 +56,9 @@ export function EditEventForm({
             Where
           </Text>
           <WhereFields startsLocked />
-          <Text variant="heading">Who</Text>
+          <Text variant="heading" style={styles.section}>
+            Who
+          </Text>
           <WhoFields event={event} />
         </Scroll>
       </Screen>

@@ -18,6 +18,8 @@ import { StandingPin } from './standing-pin';
 
 /** A map comes to rest a point or so from where it was sent, which is no drag. */
 const SLACK_POINTS = 2;
+/** Apple and Google require that their logo, at the foot of a map, stays in sight. */
+const ABOVE_MAP_CREDIT = 36;
 
 function hasLeft(point: Point, { centre, zoom }: Camera): boolean {
   const degrees = Math.hypot(centre.latitude - point.latitude, centre.longitude - point.longitude);
@@ -43,10 +45,13 @@ interface Props {
   startsLocked?: boolean;
   /** `place` is given when the point came from the search. */
   onChange: (point: Point, place?: Place) => void;
+  /** Floats at the foot of the map. */
+  children: ReactNode;
 }
 
 /** A map that slides under a fixed pin. */
-export function PinPicker({ category, value, startsLocked = false, onChange }: Props): ReactNode {
+export function PinPicker(props: Props): ReactNode {
+  const { category, value, startsLocked = false, onChange, children } = props;
   const styles = useStyles();
   const { maps } = outside();
   const map = useRef<MapHandle>(null);
@@ -83,6 +88,7 @@ export function PinPicker({ category, value, startsLocked = false, onChange }: P
         />
       )}
       {!isLocked && <SearchButton onPress={() => setIsSearching(true)} />}
+      {!isLocked && <View style={styles.foot}>{children}</View>}
       {!isLocked && ownPosition && (
         <IconButton
           kind="floating"
@@ -130,5 +136,6 @@ const useStyles = themedStyles(({ colors, shadow }) => ({
     paddingHorizontal: space.md,
     borderRadius: radius.control,
   },
-  corner: { position: 'absolute', right: space.sm, bottom: space.xl },
+  corner: { position: 'absolute', right: space.sm, bottom: ABOVE_MAP_CREDIT },
+  foot: { position: 'absolute', left: space.sm, bottom: ABOVE_MAP_CREDIT, maxWidth: '76%' },
 }));

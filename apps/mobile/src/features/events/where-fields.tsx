@@ -1,11 +1,9 @@
 import { EVENT_LIMITS, isBlank, type Place, type Point } from '@hereabouts/contract';
 import { type ReactNode, useState } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-import { TextButton } from '../../components/button';
 import { FormField } from '../../components/forms/text-field';
-import { size } from '../../core/theme';
 import type { EventValues } from './event-values';
+import { NameSuggestion } from './name-suggestion';
 import { PinPicker } from './pin-picker';
 import { useSpot } from './spot';
 
@@ -35,31 +33,20 @@ export function WhereFields({ startsLocked }: { startsLocked?: boolean }): React
         value={location.value}
         startsLocked={startsLocked}
         onChange={movePin}
+      >
+        {!!nameUnderPin && nameUnderPin !== placeName && (
+          <NameSuggestion name={nameUnderPin} onTake={takeSuggestion} />
+        )}
+      </PinPicker>
+      <FormField
+        control={control}
+        name="placeName"
+        label="Place name or address"
+        placeholder="How guests will find it"
+        limit={EVENT_LIMITS.placeName.max}
+        autoCapitalize="words"
+        enterKeyHint="done"
       />
-      <View>
-        <FormField
-          control={control}
-          name="placeName"
-          label="Place name or address"
-          placeholder="How guests will find it"
-          limit={EVENT_LIMITS.placeName.max}
-          autoCapitalize="words"
-          enterKeyHint="done"
-        />
-        <View style={styles.suggestion}>
-          {!!nameUnderPin && nameUnderPin !== placeName && (
-            <TextButton
-              label={`Use “${nameUnderPin}”`}
-              onPress={() => takeSuggestion(nameUnderPin)}
-            />
-          )}
-        </View>
-      </View>
     </>
   );
 }
-
-// The line keeps its height when empty, so the map does not change size as the pin moves.
-const styles = StyleSheet.create({
-  suggestion: { minHeight: size.touch, alignItems: 'flex-start' },
-});
