@@ -39,3 +39,8 @@ textarea {
 div:has(+ input[role='switch']) {
   background-color: white !important;
 }
+
+/* A browser scrolls even a hidden overflow to reach a focused field, which would shift its sheet. */
+[style*='overflow: hidden'] {
+  overflow: clip !important;
+}
