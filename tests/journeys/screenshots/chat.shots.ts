@@ -32,6 +32,12 @@ test('replying', async ({ world, openApp }) => {
   await sam.send(chat, { text: 'I am. Leaving at 6:40.', replyToId: walking.id });
   const bank = await priya.send(chat, { text: 'North or south bank?', replyToId: booked.id });
   await Promise.all([maya, leo, priya].map((reader) => readUpTo(reader, bank)));
+  await page.getByText('I am. Leaving at 6:40.').click(LONG_PRESS);
+  await shoot(page, 'chat-menu-own');
+  await tap(page, 'Delete');
+  await shoot(page, 'chat-delete');
+  await tap(page, 'Cancel');
+
   await page.getByText('North or south bank?').click(LONG_PRESS);
   await shoot(page, 'chat-menu');
 

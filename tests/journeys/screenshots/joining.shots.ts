@@ -116,6 +116,16 @@ test('a private event', async ({ world, openApp }) => {
   await shootWhen(page, 'Removed by the host', 'event-removed');
 });
 
+test('withdrawing from a full event', async ({ world, openApp }) => {
+  const [sam, noor, leo] = await cast(world, 'Sam', 'Noor', 'Leo');
+  const event = await hostRooftop(world, noor, 2);
+  for (const member of [sam, leo]) await member.join(event);
+  await noor.approve(event, leo);
+  const page = await openApp(sam, { link: appPaths.event(event.id) });
+  await tap(page, 'Withdraw');
+  await shootWhen(page, 'Withdraw your request?', 'event-withdraw');
+});
+
 test('the host’s tools', async ({ world, openApp }) => {
   const [noor, sam, leo] = await cast(world, 'Noor', 'Sam', 'Leo');
   const ines = await world.member({ displayName: 'Ines' });
@@ -130,6 +140,9 @@ test('the host’s tools', async ({ world, openApp }) => {
   const body = { note: 'Just moved here from Lisbon. I can bring a few records.' };
   await sam.call(api.setRequestNote, { params: { id: event.id }, body });
   await shootWhen(page, body.note, 'requests');
+  await tap(page, 'Decline Ines');
+  await shoot(page, 'requests-decline');
+  await tap(page, 'Cancel');
   await tap(page, 'Approve Sam');
   await shootWhen(page, 'Raise the limit to 4', 'requests-full');
 

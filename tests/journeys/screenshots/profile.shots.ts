@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { openProfile } from '../../support/people';
+import { sendSelfie } from '../../support/safety';
 import { fill, tap, test } from '../fixtures';
 import { shoot } from './shoot';
 
@@ -49,14 +50,18 @@ test('my profile and its settings', async ({ world, openApp }) => {
   await shoot(page, 'profile-longest');
 });
 
-test('a photo’s menu', async ({ world, openApp }) => {
+test('changing the main photo', async ({ world, openApp }) => {
   const sam = await world.member({ ...SAM, hasFace: false });
   await sam.updateMe({ photoUrls: [await sam.upload('profile'), await sam.upload('profile')] });
+  await sendSelfie(sam);
   const page = await openApp(sam);
   await tap(page, /^Profile/, 'tab');
   await tap(page, 'Edit profile');
   await tap(page, 'Photo 2');
   await shoot(page, 'edit-profile-photo');
+  await tap(page, 'Make main photo');
+  await tap(page, 'Save');
+  await shoot(page, 'edit-profile-main-photo');
 });
 
 test('visitors, the paywall and Boost', async ({ world, openApp }) => {

@@ -95,6 +95,8 @@ test('blocked users', async ({ world, openApp }) => {
   for (const displayName of ['Vic', LONGEST_NAME])
     await member.block(await world.member({ displayName }));
   await shoot(page, 'blocked');
+  await tap(page, `Unblock ${LONGEST_NAME}`);
+  await shoot(page, 'blocked-unblock');
 });
 
 test('moderation', async ({ world, openApp }) => {
@@ -127,6 +129,9 @@ test('moderation', async ({ world, openApp }) => {
   await tap(page, /^Suspend member/);
   await tap(page, 'Suspended', 'radio');
   await shoot(page, 'moderation-suspended');
+  await tap(page, 'Lift the suspension of Crypto King');
+  await shoot(page, 'moderation-lift');
+  await tap(page, 'Cancel');
   await tap(page, /^Selfies/, 'radio');
   await shoot(page, 'moderation-selfies');
   await tap(page, 'Approve');

@@ -20,6 +20,12 @@ test('welcome and email sign-in', async ({ openApp }) => {
   await shoot(page, 'email-code-problem');
 });
 
+test('the ways out of onboarding', async ({ world, openApp }) => {
+  const page = await openApp(await world.member({ onboarded: false }));
+  await tap(page, 'Close');
+  await shoot(page, 'onboarding-menu');
+});
+
 test('onboarding', async ({ world, openApp }) => {
   const page = await openApp(await world.member({ onboarded: false }));
   await fill(page, 'Name', 'Robin');
