@@ -19,7 +19,7 @@ const projects: TestProjectInlineConfiguration['test'][] = [
 
 export default defineConfig({
   test: {
-    // A spare worker runs while another waits. Five would pass PostgreSQL's usual 100 connections.
+    // A spare worker runs while another waits. Five would exceed PostgreSQL's usual 100 connections.
     maxWorkers: Math.min(4, availableParallelism() + 1),
     // Loading the server takes longer than most files' tests do.
     isolate: false,

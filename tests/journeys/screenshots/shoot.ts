@@ -31,7 +31,10 @@ async function faintText(page) {
   );
 }
 
-/** Saves what is on screen as `screenshots/<name>-<size>-<theme>.png`, in both sizes and themes. */
+/**
+ * Saves what is on screen as `screenshots/<name>-<size>-<theme>.png`, in both sizes and themes,
+ * and checks its contrast once in each theme.
+ */
 export async function shoot(page, name) {
   const devTools = await page.context().newCDPSession(page);
   for (const [size, { viewport, insets }] of Object.entries(PHONES)) {
