@@ -2,6 +2,7 @@ import { appPaths } from '@hereabouts/contract';
 import { expect } from '@playwright/test';
 import { chatsOf, readUpTo, sendNumbered, threeInAChat } from '../support/chat';
 import { fill, tap, test } from './fixtures';
+import { restingBoxOf, restingMiddleOf } from './measure';
 
 const WHOLLY = { ratio: 1 };
 
@@ -9,26 +10,10 @@ function bubble(page, text) {
   return page.getByLabel(new RegExp(`\\. ${text}\\. \\d+:\\d+`));
 }
 
-async function middleOf(locator) {
-  const { y, height } = await locator.boundingBox();
-  return y + height / 2;
-}
-
-/** Where something is once it has stopped moving. */
-async function restingPlaceOf(locator) {
-  let place;
-  await expect(async () => {
-    const before = place;
-    place = await middleOf(locator);
-    expect(place).toBe(before);
-  }).toPass({ intervals: [300] });
-  return place;
-}
-
 async function expectCentred(page, text) {
-  const centre = await middleOf(page.getByLabel('Messages', { exact: true }));
   await expect(page.getByTestId('highlight').locator('..')).toContainText(text);
-  expect(Math.abs((await restingPlaceOf(bubble(page, text))) - centre)).toBeLessThan(20);
+  const centre = await restingMiddleOf(page.getByLabel('Messages', { exact: true }));
+  expect(Math.abs((await restingMiddleOf(bubble(page, text))) - centre)).toBeLessThan(20);
 }
 
 async function scrollBy(page, points) {
@@ -45,7 +30,7 @@ async function openLongChat({ world, openApp }, { count, quoted }) {
 
   const page = await openApp(leo, { link: appPaths.chat(chat) });
   await expect(bubble(page, 'This one')).toBeInViewport(WHOLLY);
-  await restingPlaceOf(bubble(page, 'This one'));
+  await restingBoxOf(bubble(page, 'This one'));
   return { ...scene, page };
 }
 
@@ -106,8 +91,7 @@ test('a quoted message that is taller than the screen shows its start', async ({
   await tap(page, /^Quote of Maya: Recipe/);
 
   const original = page.getByText(/^Recipe(\s+Stir){80}/);
-  await restingPlaceOf(original);
-  expect((await original.boundingBox()).y).toBeGreaterThan(0);
+  expect((await restingBoxOf(original)).y).toBeGreaterThan(0);
 });
 
 test('at the end, the list follows a burst of messages', async ({ world, openApp }) => {
@@ -123,13 +107,13 @@ test('arriving messages and photos do not move what one is reading', async ({ wo
   const { page, maya, chat } = await openLongChat({ world, openApp }, { count: 40, quoted: 1 });
   await scrollBy(page, -300);
   await expect(bubble(page, 'This one')).not.toBeInViewport();
-  const place = await restingPlaceOf(bubble(page, 'Message 30'));
+  const place = await restingMiddleOf(bubble(page, 'Message 30'));
 
   await maya.send(chat, { photoUrl: await maya.upload('chat') });
   await maya.send(chat, 'Our table');
 
   await expect(page.getByText('2 new')).toBeVisible();
-  expect(await restingPlaceOf(bubble(page, 'Message 30'))).toBe(place);
+  expect(await restingMiddleOf(bubble(page, 'Message 30'))).toBe(place);
 });
 
 test('older messages load above without moving what one is reading', async ({ world, openApp }) => {
@@ -137,12 +121,12 @@ test('older messages load above without moving what one is reading', async ({ wo
   const olderPage = new Promise((resolve) => page.route(/before=/, resolve, { times: 1 }));
   await scrollBy(page, -3000);
   await expect(page.getByLabel('Loading older messages')).toBeInViewport();
-  const place = await restingPlaceOf(bubble(page, 'Message 75'));
+  const place = await restingMiddleOf(bubble(page, 'Message 75'));
 
   await (await olderPage).continue();
 
   await expect(bubble(page, 'Message 71')).toBeAttached();
-  expect(Math.abs((await restingPlaceOf(bubble(page, 'Message 75'))) - place)).toBeLessThan(2);
+  expect(Math.abs((await restingMiddleOf(bubble(page, 'Message 75'))) - place)).toBeLessThan(2);
 });
 
 test('a chat too short to scroll shows all of itself, and counts as read', async ({
@@ -160,7 +144,7 @@ test('a chat too short to scroll shows all of itself, and counts as read', async
 
 test('dragging a bubble to the left replies to it', async ({ world, openApp }) => {
   const { page } = await openLongChat({ world, openApp }, { count: 3, quoted: 1 });
-  const y = await middleOf(bubble(page, 'Message 3'));
+  const y = await restingMiddleOf(bubble(page, 'Message 3'));
 
   await page.mouse.move(160, y);
   await page.mouse.down();
@@ -180,5 +164,5 @@ test('a double tap zooms a photo in the viewer', async ({ world, openApp }) => {
 
   await page.mouse.dblclick(195, 422);
 
-  await expect.poll(async () => (await photo.boundingBox()).width).toBeCloseTo(390 * 2.5);
+  await expect.poll(async () => (await restingBoxOf(photo)).width).toBeCloseTo(390 * 2.5);
 });

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { tap, test } from './fixtures';
+import { restingBoxOf } from './measure';
 
 const LIBRARY = { latitude: 41.8763, longitude: -87.6282 };
 const SIXTY_METRES_NORTH = { ...LIBRARY, latitude: 41.87684 };
@@ -10,15 +11,16 @@ function pinOf(page, title) {
 
 /** The pins' titles in an order in which no card covers the next pin. */
 async function fromTopToBottom(page, titles) {
-  const tops = {};
-  for (const title of titles) tops[title] = (await pinOf(page, title).boundingBox()).y;
-  return titles.toSorted((a, b) => tops[a] - tops[b]);
+  const pins = await Promise.all(
+    titles.map(async (title) => ({ title, box: await restingBoxOf(pinOf(page, title)) })),
+  );
+  return pins.toSorted((a, b) => a.box.y - b.box.y).map(({ title }) => title);
 }
 
 /** Drags from near the top of `locator`, by `distance` down the screen. */
 async function swipe(page, locator, distance) {
+  const { x, y } = await restingBoxOf(locator);
   await locator.hover({ position: { x: 100, y: 8 } });
-  const { x, y } = await locator.boundingBox();
   await page.mouse.down();
   await page.mouse.move(x + 100, y + distance, { steps: 12 });
   await page.mouse.up();
